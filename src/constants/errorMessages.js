@@ -1,0 +1,32 @@
+const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
+
+const MESSAGES_BY_CODE = {
+  // Connection
+  network_error: "Can't reach Porchlight. Check your connection and try again.",
+  timeout: 'The server took too long to answer. Please try again.',
+  service_unavailable: 'Porchlight is unavailable right now. Try again soon.',
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+
+  // Sign-in
+  agency_not_found: "This email isn't linked to an agency account.",
+  access_ended: 'Your agency access has ended.',
+  session_expired: 'Your session has ended. Sign in again.',
+  mail_unavailable: "We couldn't send your code. Please try again.",
+  invalid_code: "That code isn't right.",
+  code_expired: 'That code has expired. Request a new code.',
+  attempts_exhausted: 'Too many wrong codes. Request a new code.',
+  resend_too_soon: 'A code was just sent. Wait a moment to request another.',
+
+  // Referrals
+  not_found: 'This is no longer available to you.',
+  version_conflict: 'Updated by a teammate',
+  invalid_transition: "This referral can't move to that status.",
+  reason_required: 'Enter a reason of at least 3 characters.',
+  validation_error: "Something you entered can't be saved. Check it and retry.",
+  saved_view_limit: 'You can keep up to 50 views. Delete one to save another.',
+};
+
+/** The text that the user sees for anything with a `code`. */
+export function getErrorMessage(error) {
+  return MESSAGES_BY_CODE[error?.code] ?? DEFAULT_MESSAGE;
+}

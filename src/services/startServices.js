@@ -1,0 +1,45 @@
+import { observeStore } from '../store/observeStore';
+import { selectIsSignedIn } from '../store/session/sessionSlice';
+import { combineCleanups } from '../utils/combineCleanups';
+import { startAppStateMonitor } from './appStateMonitor';
+import { startConnectivity } from './connectivity';
+import { startAccessMonitor } from './session/accessMonitor';
+import { startSessionTimers } from './session/sessionTimers';
+import { startSocketConnection } from './socketConnection';
+import { startCacheSync } from './sync/cacheSync';
+
+// A service takes the runtime and returns a function that stops it.
+
+/** Run for as long as the app does. */
+const APP_SERVICES = [
+  startAppStateMonitor,
+  startConnectivity,
+  startAccessMonitor,
+];
+
+/** Run while a session is active, also behind the lock. */
+const SESSION_SERVICES = [
+  startSessionTimers,
+  startSocketConnection,
+  startCacheSync,
+];
+
+/** @param {import('../createRuntime').Runtime} runtime */
+export function startServices(runtime) {
+  const startAll = services =>
+    combineCleanups(services.map(startService => startService(runtime)));
+  let stopSessionServices = null;
+
+  function updateSessionServices(isSignedIn) {
+    stopSessionServices?.();
+    stopSessionServices = isSignedIn ? startAll(SESSION_SERVICES) : null;
+  }
+
+  const stopAppServices = startAll(APP_SERVICES);
+  updateSessionServices(selectIsSignedIn(runtime.store.getState()));
+  return combineCleanups([
+    observeStore(runtime.store, selectIsSignedIn, updateSessionServices),
+    () => updateSessionServices(false),
+    stopAppServices,
+  ]);
+}

@@ -1,0 +1,54 @@
+import * as referralsApi from '../../api/referrals';
+import { selectUser, syncCompleted } from '../session/sessionSlice';
+import { selectRecentReferralIds } from './recentReferralsSlice';
+import {
+  recordsReceived,
+  referralsRemoved,
+  referralsUncached,
+  selectAllReferrals,
+  selectReferral,
+} from './recordsSlice';
+
+export const OFFLINE_REFERRAL_LIMIT = 500;
+
+/** A referral that is missing from a full snapshot may only be older than all of it. */
+function isPastSnapshot(referral, records) {
+  return (
+    records.length >= OFFLINE_REFERRAL_LIMIT &&
+    Date.parse(referral.receivedAt) <=
+      Date.parse(records[records.length - 1].referral.receivedAt)
+  );
+}
+
+/** Makes the cache equal to the server's snapshot of the newest referrals. */
+export const syncOfflineCache =
+  () =>
+  async (dispatch, getState, { client }) => {
+    // Read before the request: a referral that arrives during it is not in the snapshot, yet visible.
+    const knownReferrals = selectAllReferrals(getState());
+    const { items: records } = await referralsApi.getOfflineSnapshot(client, {
+      isBackground: true,
+    });
+
+    const { branchIds } = selectUser(getState());
+    const snapshotIds = new Set(records.map(record => record.referral.id));
+    const olderIds = [];
+    const removedIds = [];
+    for (const referral of knownReferrals) {
+      if (!snapshotIds.has(referral.id)) {
+        const isOlder =
+          branchIds.includes(referral.branchId) &&
+          isPastSnapshot(referral, records);
+        (isOlder ? olderIds : removedIds).push(referral.id);
+      }
+    }
+
+    dispatch(recordsReceived(records));
+    // A referral that was uncached on an earlier run can leave its chat and emails behind.
+    const orphanedIds = selectRecentReferralIds(getState()).filter(
+      referralId => !selectReferral(getState(), referralId),
+    );
+    dispatch(referralsUncached(olderIds));
+    dispatch(referralsRemoved([...removedIds, ...orphanedIds]));
+    dispatch(syncCompleted(Date.now()));
+  };

@@ -1,0 +1,43 @@
+import { appStatusReducer } from './appStatusSlice';
+import { lockReducer } from './lockSlice';
+import { membersReducer } from './membersSlice';
+import { recentReferralsReducer } from './referrals/recentReferralsSlice';
+import { recordsReducer, selectCachedRecords } from './referrals/recordsSlice';
+import { sessionReducer } from './session/sessionSlice';
+
+/**
+ * Every slice of the store. `lifetime` says what resets it:
+ * - `session`: expiry, sign-out and removal. Anything from the server belongs here.
+ * - `account`: sign-out, removal and a sign-in by someone else. For the user's unsent work.
+ * - `device`: nothing.
+ *
+ * @type {Record<string, {
+ *   reducer: import('@reduxjs/toolkit').Reducer,
+ *   lifetime: 'session' | 'account' | 'device',
+ *   persist?: import('./persistence/persistSlice').PersistOptions,
+ * }>}
+ */
+export const SLICES = {
+  appStatus: { reducer: appStatusReducer, lifetime: 'device' },
+  session: {
+    reducer: sessionReducer,
+    lifetime: 'account',
+    persist: { version: 1 },
+  },
+  lock: { reducer: lockReducer, lifetime: 'session' },
+  members: {
+    reducer: membersReducer,
+    lifetime: 'session',
+    persist: { version: 1 },
+  },
+  records: {
+    reducer: recordsReducer,
+    lifetime: 'session',
+    persist: { version: 1, throttle: 25, selectStored: selectCachedRecords },
+  },
+  recentReferrals: {
+    reducer: recentReferralsReducer,
+    lifetime: 'session',
+    persist: { version: 1 },
+  },
+};
