@@ -1,0 +1,17 @@
+"""An agency's branches."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchlight.agencies.models import Branch
+from porchlight.errors import InvalidFieldsError
+
+
+async def get_branch_by_code(db: AsyncSession, *, agency_id: UUID, code: str) -> Branch:
+    """Raises InvalidFieldsError, naming branchCode, if the agency has no such branch."""
+    branch = await db.scalar(select(Branch).filter_by(agency_id=agency_id, code=code))
+    if branch is None:
+        raise InvalidFieldsError(f"branchCode: no branch has code={code!r}", fields=["branchCode"])
+    return branch

@@ -1,0 +1,48 @@
+"""Writes the audit log."""
+
+from collections.abc import Mapping
+from uuid import UUID, uuid4
+
+import structlog
+from pydantic_core import to_jsonable_python
+from sqlalchemy import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchlight.audit.models import ActorType, AuditAction, AuditEvent
+from porchlight.clock import get_current_time
+
+INSERT_AUDIT_EVENT = insert(AuditEvent)
+
+
+async def record_audit_event(
+    db: AsyncSession,
+    *,
+    action: AuditAction,
+    agency_id: UUID,
+    user_id: UUID | None = None,
+    referral_id: UUID | None = None,
+    resource_id: UUID | None = None,
+    details: Mapping[str, object] | None = None,
+    actor_type: ActorType | None = None,
+) -> None:
+    """Record `action` in the caller's transaction.
+
+    The actor is `user_id`, or else the platform. `resource_id` names the document, flag, member or
+    other record acted on. `details` holds IDs, counts and enum values, never free text.
+    """
+    connection = await db.connection()
+    await connection.execute(
+        INSERT_AUDIT_EVENT,
+        {
+            "id": uuid4(),
+            "at": get_current_time(),
+            "agency_id": agency_id,
+            "action": action,
+            "actor_type": actor_type or (ActorType.USER if user_id else ActorType.PLATFORM),
+            "user_id": user_id,
+            "referral_id": referral_id,
+            "resource_id": resource_id,
+            "request_id": structlog.contextvars.get_contextvars().get("request_id"),
+            "details": to_jsonable_python(details or {}),
+        },
+    )

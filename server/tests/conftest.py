@@ -1,0 +1,20 @@
+"""Fixtures for every test. Each pytest process has a PostgreSQL database of its own."""
+
+from hypothesis import HealthCheck, settings
+
+pytest_plugins = [
+    "tests.support.application",
+    "tests.support.database",
+    "tests.support.factories",
+    "tests.support.servers",
+    "tests.support.smtp",
+]
+
+settings.register_profile(
+    "porchlight",
+    derandomize=True,
+    database=None,
+    deadline=None,
+    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
+)
+settings.load_profile("porchlight")
