@@ -36,3 +36,7 @@ class Document(Base):
     # Null for a document from the platform or an email.
     uploaded_by: Mapped[UUID | None] = mapped_column(ForeignKey(User.id))
     created_at: Mapped[CreatedAt]
+
+    @property
+    def has_thumbnail(self) -> bool:
+        return self.thumbnail_path is not None
