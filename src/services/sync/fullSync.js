@@ -9,6 +9,7 @@ export const SYNC_RETRY_DELAY_MS = 15_000;
 /** Refetches the account, the members and the offline cache, one run at a time. */
 export function createFullSync(store) {
   let timerId = null;
+  let scheduledAt = Infinity;
   let isRunning = false;
   let isRerunNeeded = false;
   let isStopped = false;
@@ -23,6 +24,7 @@ export function createFullSync(store) {
   }
 
   async function runSync() {
+    scheduledAt = Infinity;
     if (isRunning) {
       isRerunNeeded = true;
       return;
@@ -45,10 +47,12 @@ export function createFullSync(store) {
     }
   }
 
-  /** Replaces a run that is already scheduled. */
+  /** Only ever moves a scheduled run earlier, so that repeated calls cannot postpone it. */
   function scheduleSync(delay) {
-    clearTimeout(timerId);
-    if (!isStopped) {
+    const dueAt = performance.now() + delay;
+    if (!isStopped && dueAt < scheduledAt) {
+      clearTimeout(timerId);
+      scheduledAt = dueAt;
       timerId = setTimeout(runSync, delay);
     }
   }
