@@ -1,0 +1,3 @@
+export { PatientAvatar } from './PatientAvatar';
+export { ServiceLineChip } from './ServiceLineChip';
+export { StatusChip } from './StatusChip';
