@@ -35,6 +35,7 @@ export const REFERRAL_CHANNELS = {
   fax: { label: 'Fax', icon: 'fax' },
   portal: { label: 'E-referral portal', icon: 'web' },
   email: { label: 'Email', icon: 'email-outline' },
+  phone: { label: 'Phone', icon: 'phone-outline' },
 };
 
 export const REASON_CODES = {

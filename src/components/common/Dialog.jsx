@@ -20,27 +20,25 @@ export function Dialog({
   if (!visible) {
     return null;
   }
+  const insetStyle = {
+    marginTop: insets.top + spacing.gutter,
+    marginBottom: insets.bottom + spacing.gutter,
+  };
   return (
     <Portal onClose={onClose}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={() => onClose()}
-        style={styles.backdrop}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.viewport, { marginTop: insets.top }]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           role="dialog"
           aria-modal
           aria-label={title}
           onAccessibilityEscape={() => onClose()}
-          style={[
-            styles.dialog,
-            { marginBottom: insets.bottom + spacing.gutter },
-          ]}
+          style={[styles.dialog, insetStyle]}
         >
           <ScrollView
             bounces={false}
@@ -67,20 +65,18 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
-  viewport: {
+  backdrop: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    pointerEvents: 'box-none',
+    backgroundColor: colors.backdrop,
   },
   dialog: {
     ...shadows.raised,
     flexShrink: 1,
     width: '100%',
     maxWidth: 380,
-    marginTop: spacing.gutter,
     borderRadius: radii.dialog,
     backgroundColor: colors.surface,
   },

@@ -1,13 +1,13 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ActionSheet, {
-  CloseRequestType,
-  ScrollView,
-} from 'react-native-actions-sheet';
+import ActionSheet from 'react-native-actions-sheet';
 import { COMPACT_MAX_FONT_SCALE, colors, radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
+import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 
+// CloseRequestType.BACK_PRESS, which react-native-actions-sheet does not export.
+const BACK_PRESS_REQUEST_TYPE = 1;
 const BACKDROP_PROPS = { 'aria-hidden': true, tabIndex: -1 };
 
 /** The content of a Sheet: a title, a scrolling body and a `footer` pinned above the keyboard. */
@@ -39,7 +39,7 @@ export function SheetPanel({
   // Returning false leaves closing to `isOpen`. Portal handles the back button,
   // because ActionSheet's listener outlives an unmounted sheet.
   function handleCloseRequest(requestType) {
-    if (requestType !== CloseRequestType.BACK_PRESS) {
+    if (requestType !== BACK_PRESS_REQUEST_TYPE) {
       onCloseRef.current();
     }
     return false;
@@ -95,12 +95,7 @@ export function SheetPanel({
             onPress={() => onClose()}
           />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
-          {children}
-        </ScrollView>
+        <SheetBody>{children}</SheetBody>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </ActionSheet>
@@ -130,11 +125,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   titles: { flex: 1 },
-  body: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.gutter,
-  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
