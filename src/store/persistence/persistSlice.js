@@ -11,8 +11,11 @@ import { createMigrate, createTransform, persistReducer } from 'redux-persist';
 /** @param {PersistOptions} options */
 export function persistSlice(sliceName, reducer, storage, options) {
   const { version, migrations = {}, throttle, selectStored } = options;
+  // redux-persist also transforms a property that was just deleted.
+  const transformValue = (value, property) =>
+    value === undefined ? undefined : selectStored(value, property);
   const transforms = selectStored
-    ? [createTransform(selectStored, null, { blacklist: ['_persist'] })]
+    ? [createTransform(transformValue, null, { blacklist: ['_persist'] })]
     : [];
   return persistReducer(
     {
