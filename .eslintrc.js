@@ -93,6 +93,11 @@ module.exports = {
       parserOptions: { ecmaVersion: 'latest' },
     },
     {
+      // A Playwright fixture's `use` callback is not React's `use` hook.
+      files: ['e2e/support/**'],
+      rules: { 'react-hooks/rules-of-hooks': 'off' },
+    },
+    {
       files: ['__tests__/**', 'jest.setup.js'],
       env: { jest: true },
       rules: {

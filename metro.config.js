@@ -1,11 +1,16 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  resolver: {
+    // These directories hold no app code, and watching them uses thousands of file handles.
+    blockList: [
+      defaultConfig.resolver.blockList,
+      /[/\\](\.venv|\.dev-data|\.mypy_cache|test-results)([/\\]|$)/,
+    ].flat(),
+  },
+};
+
+module.exports = mergeConfig(defaultConfig, config);

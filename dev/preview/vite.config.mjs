@@ -34,15 +34,5 @@ export default defineConfig(({ mode }) => {
       },
     },
     build: { reportCompressedSize: false, rolldownOptions: { moduleTypes } },
-    server: {
-      host: '127.0.0.1',
-      proxy: {
-        '/api': {
-          target: process.env.API_URL ?? 'http://127.0.0.1:8000',
-          ws: true,
-          rewrite: path => path.replace(/^\/api/, ''),
-        },
-      },
-    },
   };
 });

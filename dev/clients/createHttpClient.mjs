@@ -1,0 +1,22 @@
+import axios from 'axios';
+
+/** Returns an axios instance that resolves to the response body and names the failed request. */
+export function createHttpClient({ baseUrl, token }) {
+  const client = axios.create({
+    baseURL: baseUrl,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    proxy: false,
+  });
+  client.interceptors.response.use(
+    response => response.data,
+    ({ config, response, message }) => {
+      const detail = response
+        ? `${response.status} ${JSON.stringify(response.data)}`
+        : message;
+      throw new Error(
+        `${config.method.toUpperCase()} ${config.url}: ${detail}`,
+      );
+    },
+  );
+  return client;
+}

@@ -1,0 +1,98 @@
+import { mkdir } from 'node:fs/promises';
+import { startMailSink } from '../mail/startMailSink.mjs';
+import { ensureDatabase } from './database.mjs';
+import { LOOPBACK_HOST, probePort, waitUntil } from './network.mjs';
+import {
+  checkVirtualEnvironment,
+  runPythonModule,
+  startPythonModule,
+} from './python.mjs';
+
+const API_START_TIMEOUT_MS = 120000;
+
+/**
+ * The addresses and server settings of a running backend. It is plain JSON, so it can be passed
+ * to another process.
+ *
+ * @typedef {{apiUrl: string, mailboxUrl: string, settings: Record<string, string>}} Backend
+ */
+
+function waitForApi(api, apiUrl) {
+  return waitUntil(
+    async () => {
+      if (!api.isRunning()) {
+        throw new Error('The API process exited during startup');
+      }
+      const response = await fetch(`${apiUrl}/health`).catch(() => null);
+      return response?.ok;
+    },
+    { description: `${apiUrl}/health`, timeoutMs: API_START_TIMEOUT_MS },
+  );
+}
+
+/**
+ * Creates and migrates the database, then starts the mail sink and the API. A port of 0 selects
+ * a free port. The caller starts the worker, so that it can load data first.
+ */
+export async function startBackend({
+  databaseUrl,
+  mediaDirectory,
+  secretKey,
+  apiHost = LOOPBACK_HOST,
+  apiPort = 0,
+  mailboxPort = 0,
+  extraUvicornArgs = [],
+  onOutput,
+}) {
+  checkVirtualEnvironment();
+  await ensureDatabase(databaseUrl);
+  await mkdir(mediaDirectory, { recursive: true });
+
+  const mailSink = await startMailSink({ mailboxPort, onOutput });
+  const settings = {
+    DATABASE_URL: databaseUrl,
+    SECRET_KEY: secretKey,
+    MEDIA_DIRECTORY: mediaDirectory,
+    SMTP_HOST: LOOPBACK_HOST,
+    SMTP_PORT: String(mailSink.smtpPort),
+    SMTP_SECURITY: 'none',
+    MAIL_FROM: 'no-reply@porchlight.example',
+  };
+  await runPythonModule(['alembic', 'upgrade', 'head'], settings);
+
+  const port = await probePort(apiPort);
+  const apiUrl = `http://${LOOPBACK_HOST}:${port}`;
+  const api = startPythonModule({
+    name: 'api',
+    args: [
+      'uvicorn',
+      '--factory',
+      'porchlight.app:create_app',
+      `--host=${apiHost}`,
+      `--port=${port}`,
+      '--no-access-log',
+      '--timeout-graceful-shutdown=2',
+      ...extraUvicornArgs,
+    ],
+    settings,
+    onOutput,
+  });
+  await waitForApi(api, apiUrl);
+
+  const processes = [api];
+  return {
+    /** @type {Backend} */
+    backend: { apiUrl, mailboxUrl: mailSink.mailboxUrl, settings },
+    processes,
+    startWorker() {
+      const args = ['porchlight', 'run-worker'];
+      processes.push(
+        startPythonModule({ name: 'worker', args, settings, onOutput }),
+      );
+    },
+    async stop() {
+      await Promise.all(processes.map(child => child.stop()));
+      await mailSink.stop();
+    },
+  };
+}

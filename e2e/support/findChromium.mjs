@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const MACOS_PATHS = ['Chromium', 'Google Chrome'].map(
+  name => `/Applications/${name}.app/Contents/MacOS/${name}`,
+);
+
+/** Returns CHROMIUM_PATH, or the first Chromium installed on this computer. */
+export function findChromium() {
+  const candidatePaths = process.env.PATH.split(path.delimiter).flatMap(
+    directory => COMMAND_NAMES.map(name => path.join(directory, name)),
+  );
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    [...candidatePaths, ...MACOS_PATHS].find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it or set CHROMIUM_PATH.',
+    );
+  }
+  return executablePath;
+}

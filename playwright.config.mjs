@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './e2e/support/findChromium.mjs';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.mjs',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120000,
+  expect: { timeout: 20000 },
+  use: {
+    actionTimeout: 30000,
+    launchOptions: { executablePath: findChromium() },
+    locale: 'en-US',
+    screenshot: 'only-on-failure',
+    timezoneId: 'America/Chicago',
+    viewport: { width: 390, height: 844 },
+  },
+});
