@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from porchlight.agencies.models import User
 from porchlight.orm import Base, CreatedAt, PrimaryKey
@@ -24,6 +24,8 @@ class Message(Base):
     reply_to_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id"))
     mentions: Mapped[list[UUID]] = mapped_column(default=list)
     created_at: Mapped[CreatedAt]
+
+    reply_to: Mapped["Message | None"] = relationship(remote_side="Message.id", lazy="raise")
 
 
 class ReadPosition(Base):
