@@ -56,3 +56,5 @@ class Escalation(Base):
     created_at: Mapped[CreatedAt]
     # Set when the email is sent or no longer needed.
     closed_at: Mapped[datetime | None]
+    # After a failed attempt, the earliest time of the next one.
+    retry_at: Mapped[datetime | None]
