@@ -5,6 +5,9 @@ export async function controlNetwork(context) {
   const openSockets = new Set();
   let isOffline = false;
 
+  // A page that was reloaded offline has no loopback origin address, so Chromium would prompt.
+  await context.grantPermissions(['local-network-access']);
+
   // Chromium's offline emulation leaves established sockets open.
   await context.routeWebSocket(/\/api\/ws$/, async socket => {
     if (isOffline) {
