@@ -28,16 +28,16 @@ beforeEach(async () => {
   ({ store, server } = await createTestRuntime({ records: [record] }));
 });
 
-test.each([
-  { version: 1 },
-  { updatedAt: '2026-03-02T14:59:59Z' },
-])('a late response with %j does not replace newer data', staleFields => {
-  store.dispatch(
-    referralsReceived([{ ...referral, ...staleFields, openFlagCount: 9 }]),
-  );
+test.each([{ version: 1 }, { updatedAt: '2026-03-02T14:59:59Z' }])(
+  'a late response with %j does not replace newer data',
+  staleFields => {
+    store.dispatch(
+      referralsReceived([{ ...referral, ...staleFields, openFlagCount: 9 }]),
+    );
 
-  expect(getStoredReferral()).toEqual(referral);
-});
+    expect(getStoredReferral()).toEqual(referral);
+  },
+);
 
 test('a summary keeps the details that it does not carry', () => {
   const { dob, ...summary } = referral;

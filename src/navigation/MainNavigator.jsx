@@ -1,0 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { MainTabs } from './MainTabs';
+
+const Stack = createNativeStackNavigator();
+
+// No screen is presented modally: iOS would draw it above the lock and the blur.
+export function MainNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { Icon, TabBar } from '../components/common';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+
+const Tabs = createBottomTabNavigator();
+
+const renderTabBar = props => <TabBar {...props} />;
+
+/** `iconName` has an `-outline` variant, which shows while the tab is not focused. */
+function createIconRenderer(iconName) {
+  return ({ focused, color, size }) => (
+    <Icon
+      name={focused ? iconName : `${iconName}-outline`}
+      color={color}
+      size={size}
+    />
+  );
+}
+
+export function MainTabs() {
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ tabBarIcon: createIconRenderer('cog') }}
+      />
+    </Tabs.Navigator>
+  );
+}
