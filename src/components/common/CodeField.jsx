@@ -73,6 +73,7 @@ export function CodeField({
         autoComplete="one-time-code"
         renderCell={renderCell}
         rootStyle={styles.cells}
+        textInputStyle={styles.hiddenInput}
         {...inputProps}
       />
       <FieldError message={error} />
@@ -83,6 +84,7 @@ export function CodeField({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   cells: { gap: 6 },
+  hiddenInput: { color: colors.transparent },
   cell: {
     flex: 1,
     minHeight: 56,

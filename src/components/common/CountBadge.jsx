@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
   badge: {
     minWidth: 18,
     minHeight: 18,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 5,

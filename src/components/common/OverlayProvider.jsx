@@ -37,6 +37,7 @@ export function OverlayProvider({ children }) {
           {overlays.map(([id, { element, isOpen }]) => (
             <View
               key={id}
+              testID="overlay-layer"
               collapsable={false}
               aria-hidden={id !== topId}
               style={[styles.layer, !isOpen && styles.closingLayer]}
