@@ -6,7 +6,7 @@ import traceback
 from collections.abc import Iterator
 
 import structlog
-from structlog.typing import EventDict, Processor, WrappedLogger
+from structlog.typing import EventDict, WrappedLogger
 
 
 def iterate_exception_chain(error: BaseException | None) -> Iterator[BaseException]:
@@ -42,46 +42,47 @@ def render_exception(_logger: WrappedLogger, _level: str, event: EventDict) -> E
     return event
 
 
-def redact_library_message(_logger: WrappedLogger, _level: str, event: EventDict) -> EventDict:
-    """Keep only the first line of a library's message template; its arguments can be input.
+def redact_library_message(record: logging.LogRecord) -> str:
+    """Return the first line of the message's template, since its arguments can be input.
 
-    Uvicorn's messages stay whole, apart from the one that quotes a WebSocket's URL.
+    Uvicorn's messages stay whole, apart from those that quote a WebSocket's URL.
     """
-    record: logging.LogRecord = event["_record"]
     template = str(record.msg)
-    if record.name != "uvicorn.error" or '"WebSocket' in template:
-        event["event"] = template.partition("\n")[0]
-    event["logger"] = record.name
-    return event
+    if record.name == "uvicorn.error" and '"WebSocket' not in template:
+        return record.getMessage()
+    return template.partition("\n")[0]
 
 
 def create_stderr_logger(*_arguments: object) -> structlog.WriteLogger:
     return structlog.WriteLogger(sys.stderr)
 
 
+class LibraryLogHandler(logging.Handler):
+    """Forwards the records of libraries, which use the logging module, to structlog."""
+
+    def emit(self, record: logging.LogRecord) -> None:
+        structlog.get_logger().log(
+            record.levelno,
+            redact_library_message(record),
+            logger=record.name,
+            exc_info=record.exc_info,
+        )
+
+
 def configure_logging() -> None:
     """Send the application's logs, and those of its libraries, through the same processors."""
-    processors: list[Processor] = [
-        structlog.contextvars.merge_contextvars,
-        structlog.processors.add_log_level,
-        structlog.processors.TimeStamper(fmt="iso"),
-        render_exception,
-        structlog.processors.JSONRenderer(),
-    ]
     structlog.configure(
-        processors=processors,
+        processors=[
+            structlog.contextvars.merge_contextvars,
+            structlog.processors.add_log_level,
+            structlog.processors.TimeStamper(fmt="iso"),
+            render_exception,
+            structlog.processors.JSONRenderer(),
+        ],
         wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
         logger_factory=create_stderr_logger,
     )
-
-    handler = logging.StreamHandler()
-    formatter_class = structlog.stdlib.ProcessorFormatter
-    handler.setFormatter(
-        formatter_class(
-            processors=[redact_library_message, formatter_class.remove_processors_meta, *processors]
-        )
-    )
-    logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    logging.basicConfig(handlers=[LibraryLogHandler()], level=logging.WARNING, force=True)
     logging.getLogger("uvicorn").handlers = []
     logging.getLogger("uvicorn").propagate = True
     # At the debug level, uvicorn logs WebSocket frames. Its access log holds paths.

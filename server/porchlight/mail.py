@@ -1,11 +1,13 @@
 """Outgoing email over SMTP."""
 
 import asyncio
+import secrets
 import smtplib
 import ssl
+import string
 from email.headerregistry import Address
 from email.message import EmailMessage
-from email.utils import format_datetime, make_msgid
+from email.utils import format_datetime
 
 from porchlight.clock import get_current_time
 from porchlight.errors import ApiError
@@ -20,6 +22,12 @@ class MailUnavailableError(ApiError):
     message = "The mail server is unavailable. Retry the request."
 
 
+def generate_message_id(domain: str) -> str:
+    """Use letters only, so that a sign-in code is its email's only run of six digits."""
+    letters = "".join(secrets.choice(string.ascii_lowercase) for _ in range(28))
+    return f"<{letters}@{domain}>"
+
+
 def build_message(settings: Settings, *, to: str, subject: str, body: str) -> EmailMessage:
     username, _, domain = settings.mail_from.email.rpartition("@")
     message = EmailMessage()
@@ -27,7 +35,7 @@ def build_message(settings: Settings, *, to: str, subject: str, body: str) -> Em
     message["To"] = to
     message["Subject"] = " ".join(subject.split())
     message["Date"] = format_datetime(get_current_time())
-    message["Message-ID"] = make_msgid(domain=domain)
+    message["Message-ID"] = generate_message_id(domain)
     message["Auto-Submitted"] = "auto-generated"
     message.set_content(body)
     return message

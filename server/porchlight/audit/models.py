@@ -19,7 +19,6 @@ class ActorType(StrEnum):
 class AuditAction(StrEnum):
     AGENCY_CREATED = "agency.created"
     API_KEY_ROTATED = "api_key.rotated"
-    AUDIT_EVENTS_READ = "audit_events.read"
     BRANCH_CREATED = "branch.created"
     BRANCH_UPDATED = "branch.updated"
     MEMBER_CREATED = "member.created"

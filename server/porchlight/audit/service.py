@@ -1,15 +1,17 @@
-"""Writes the audit log."""
+"""Writes and reads the audit log."""
 
 from collections.abc import Mapping
 from uuid import UUID, uuid4
 
 import structlog
 from pydantic_core import to_jsonable_python
-from sqlalchemy import insert
+from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.audit.models import ActorType, AuditAction, AuditEvent
+from porchlight.audit.schemas import AuditEventParams, AuditEventResponse
 from porchlight.clock import get_current_time
+from porchlight.pagination import Page, fetch_page
 
 INSERT_AUDIT_EVENT = insert(AuditEvent)
 
@@ -46,3 +48,20 @@ async def record_audit_event(
             "details": to_jsonable_python(details or {}),
         },
     )
+
+
+async def list_audit_events(
+    db: AsyncSession, *, agency_id: UUID, params: AuditEventParams
+) -> Page[AuditEventResponse]:
+    statement = select(AuditEvent).filter_by(agency_id=agency_id)
+    if params.since:
+        statement = statement.where(AuditEvent.at >= params.since)
+    if params.user_id:
+        statement = statement.filter_by(user_id=params.user_id)
+    if params.referral_id:
+        statement = statement.filter_by(referral_id=params.referral_id)
+    events, next_cursor = await fetch_page(
+        db, statement, params=params, order_by=[AuditEvent.at, AuditEvent.id]
+    )
+    items = [AuditEventResponse.model_validate(event) for event in events]
+    return Page[AuditEventResponse](items=items, next_cursor=next_cursor)

@@ -8,11 +8,15 @@ from sqlalchemy import and_, bindparam, delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.agencies.models import User
+from porchlight.audit.models import AuditAction
+from porchlight.audit.service import record_audit_event
+from porchlight.auth.codes import RESEND_INTERVAL
 from porchlight.auth.errors import AccessEndedError, SessionExpiredError
 from porchlight.auth.models import SignInCode, UserSession
 from porchlight.auth.tokens import decode_token
 from porchlight.clock import get_current_time
 from porchlight.rate_limits import RateLimitCounter
+from porchlight.realtime.events import SessionEnded, publish_event
 from porchlight.settings import Settings
 
 SESSION_LIFETIME = timedelta(hours=12)
@@ -85,6 +89,19 @@ async def record_activity(db: AsyncSession, authentication: Authentication) -> N
     await db.commit()
 
 
+async def end_session(db: AsyncSession, authentication: Authentication) -> None:
+    user, session_id = authentication.user, authentication.session_id
+    await db.execute(delete(UserSession).filter_by(id=session_id))
+    await publish_event(db, SessionEnded(session_id=session_id, user_id=user.id))
+    await record_audit_event(
+        db,
+        action=AuditAction.SIGNED_OUT,
+        agency_id=user.agency_id,
+        user_id=user.id,
+        resource_id=session_id,
+    )
+
+
 async def delete_expired_credentials(db: AsyncSession) -> None:
     """Delete the sessions, sign-in codes and rate limit counters that have expired."""
     now = get_current_time()
@@ -93,5 +110,9 @@ async def delete_expired_credentials(db: AsyncSession) -> None:
             or_(UserSession.expires_at <= now, UserSession.last_active_at <= now - IDLE_TIMEOUT)
         )
     )
-    await db.execute(delete(SignInCode).where(SignInCode.expires_at <= now))
+    await db.execute(
+        delete(SignInCode).where(
+            SignInCode.expires_at <= now, SignInCode.sent_at <= now - RESEND_INTERVAL
+        )
+    )
     await db.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now))

@@ -5,7 +5,6 @@ import os
 import subprocess
 import sys
 from contextlib import contextmanager
-from pathlib import Path
 from urllib.parse import urlsplit
 from uuid import uuid4
 
@@ -16,8 +15,7 @@ from porchlight.audit.models import AuditEvent
 from porchlight.database import connect_database, create_engine, create_session_factory
 from porchlight.metadata import metadata
 from porchlight.realtime.events import CHANNEL, parse_event
-
-SERVER_DIRECTORY = Path(__file__).parents[2]
+from tests.support.paths import SERVER_DIRECTORY
 
 
 def replace_database_name(database_url, name):

@@ -12,7 +12,8 @@ import httpx2
 import pytest
 import uvicorn
 
-SERVER_DIRECTORY = Path(__file__).parents[2]
+from tests.support.paths import SERVER_DIRECTORY
+
 START_TIMEOUT_SECONDS = 60
 
 

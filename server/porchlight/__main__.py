@@ -1,0 +1,3 @@
+from porchlight.cli import cli
+
+cli(prog_name="python -m porchlight")

@@ -1,0 +1,19 @@
+import pytest
+
+from porchlight.mail import MailUnavailableError, send_email
+
+
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+async def test_nothing_is_sent_to_a_server_without_tls(settings, smtp_sink, security):
+    settings.smtp_security = security
+
+    with pytest.raises(MailUnavailableError):
+        await send_email(settings, to="dana@harbor.example", subject="Subject", body="Body")
+
+    assert smtp_sink.messages == []
+
+
+async def test_line_break_in_a_subject_adds_no_header(settings, smtp_sink):
+    await send_email(settings, to="dana@harbor.example", subject="North\r\nBcc: x", body="Body")
+
+    assert smtp_sink.messages[0]["Subject"] == "North Bcc: x"
