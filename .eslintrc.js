@@ -51,6 +51,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: { es2021: true },
+  globals: { performance: 'readonly' },
   ignorePatterns: [
     '/android/',
     '/coverage/',

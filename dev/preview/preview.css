@@ -36,3 +36,8 @@ body.framed {
   border-radius: 32px;
   box-shadow: 0 24px 64px rgb(21 22 28 / 25%);
 }
+
+/* A browser scrolls an `overflow: hidden` box to a focused field, which displaces a sliding sheet. */
+[data-testid='overlay-layer'] {
+  overflow: clip;
+}
