@@ -2,7 +2,7 @@
 
 A file is written before the row that refers to it commits. An empty `NAME.pending` marker exists
 from before the file is created until the outcome of that commit is known. A marker that remains
-after a crash or a lost database connection is resolved by `cleanup.delete_abandoned_files`.
+after a crash or a lost database connection is resolved by `delete_abandoned_files`.
 """
 
 import os

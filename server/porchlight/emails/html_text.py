@@ -3,8 +3,8 @@
 import re
 from collections.abc import Iterator
 
-from bs4 import BeautifulSoup, NavigableString, Tag
-from bs4.element import PageElement
+from bs4 import BeautifulSoup
+from bs4.element import NavigableString, PageElement, Tag
 
 # Marks the edge of a block. Adjacent edges make one line break, unlike adjacent <br> elements.
 BLOCK_EDGE = "\x00"

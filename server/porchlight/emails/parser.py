@@ -19,6 +19,10 @@ from porchlight.emails.html_text import convert_html_to_text
 
 SUMMARY_HEADERS = ("From", "Date", "Subject", "To")
 LINE_END_PATTERN = re.compile(rb"(?<![ \t])[ \t]*+(?:\r\n|\r|\n)")
+DATA_URI_PATTERN = re.compile(r";base64,[A-Za-z0-9+/=\r\n]+")
+MAX_HTML_LENGTH = 2_000_000
+MAX_BODY_LENGTH = 200_000
+TRUNCATION_NOTICE = "\n\n[This email is too long to show in full.]"
 FORWARD_SEPARATOR = "---------- Forwarded message ----------"
 
 
@@ -52,7 +56,7 @@ def parse_email(raw_message: bytes) -> ParsedEmail:
             recipients=get_addresses(message, "To"),
             subject=get_header_text(message, "Subject"),
             sent_at=get_sent_at(message),
-            body_text="\n\n".join(_select_texts(contents)),
+            body_text=_truncate_body("\n\n".join(_select_texts(contents))),
             attachments=_select_attachments(contents),
         )
     # The `email` package raises all of these on malformed MIME headers or unbounded nesting.
@@ -112,8 +116,15 @@ def _read_forwarded_message(part: EmailMessage) -> Iterator[str | Attachment]:
 def _read_text(part: EmailMessage) -> str:
     text = decode_text(_get_content(part), charset=part.get_content_charset() or "utf-8")
     if part.get_content_subtype() == "html":
-        return convert_html_to_text(text)
+        # Embedded images can be most of the markup, and must not use up its limit.
+        html = DATA_URI_PATTERN.sub("", text)
+        notice = TRUNCATION_NOTICE if len(html) > MAX_HTML_LENGTH else ""
+        return convert_html_to_text(html[:MAX_HTML_LENGTH]) + notice
     return "\n".join(text.splitlines()).strip()
+
+
+def _truncate_body(text: str) -> str:
+    return text if len(text) <= MAX_BODY_LENGTH else text[:MAX_BODY_LENGTH] + TRUNCATION_NOTICE
 
 
 def _get_children(part: EmailMessage) -> list[EmailMessage]:

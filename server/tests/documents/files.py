@@ -41,7 +41,9 @@ def build_photo(image_format="JPEG", *, orientation=1, **options):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = orientation
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSAreaInformation: LOCATION}
-    return encode_image(ImageOps.exif_transpose(image), image_format, exif=exif.tobytes(), **options)
+    return encode_image(
+        ImageOps.exif_transpose(image), image_format, exif=exif.tobytes(), **options
+    )
 
 
 def build_png_with_text(text):

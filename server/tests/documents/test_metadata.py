@@ -71,7 +71,9 @@ def test_color_profile_is_kept(media_type):
 
 
 @given(length=st.integers(8, len(JPEG)), suffix=st.binary())
-@pytest.mark.parametrize(("content", "media_type"), [(JPEG, MediaType.JPEG), (PNG, MediaType.PNG)], ids=["jpeg", "png"])
+@pytest.mark.parametrize(
+    ("content", "media_type"), [(JPEG, MediaType.JPEG), (PNG, MediaType.PNG)], ids=["jpeg", "png"]
+)
 def test_damaged_file_keeps_its_signature(content, media_type, length, suffix):
     stripped = strip_content(content[:length] + suffix, media_type)
 

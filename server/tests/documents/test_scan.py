@@ -51,7 +51,9 @@ def test_pdf_has_no_location(image_format):
 
 
 @pytest.mark.parametrize(
-    "page", [build_photo()[:-200], build_pdf(), build_photo("TIFF")], ids=["truncated", "pdf", "tiff"]
+    "page",
+    [build_photo()[:-200], build_pdf(), build_photo("TIFF")],
+    ids=["truncated", "pdf", "tiff"],
 )
 def test_one_invalid_page_refuses_the_scan(page):
     with pytest.raises(UnsupportedMediaTypeError):

@@ -113,6 +113,23 @@ def test_quoted_printable_lines_are_joined(line_end):
     assert parsed.body_text == "Café"
 
 
+@pytest.mark.parametrize(
+    ("text", "subtype"),
+    [("word " * 50_000, "plain"), ("Text" + " \n" * 1_000_000 + "More", "html")],
+    ids=["plain", "html"],
+)
+def test_very_long_body_says_that_it_is_truncated(text, subtype):
+    parsed = parse_lines("Subject: S", f"Content-Type: text/{subtype}", "", text)
+
+    assert parsed.body_text.endswith("[This email is too long to show in full.]")
+
+
+def test_text_after_a_large_embedded_image_is_kept():
+    html = f'<img src="data:image/png;base64,{"A" * 3_000_000}">Text'
+
+    assert parse_lines("Subject: S", "Content-Type: text/html", "", html).body_text == "Text"
+
+
 def test_null_characters_are_removed():
     parsed = parse_lines("Subject: A\x00B", "", "C\x00D")
 

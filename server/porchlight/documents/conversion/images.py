@@ -10,7 +10,11 @@ from typing import BinaryIO
 from PIL import ExifTags, Image
 
 from porchlight.documents.conversion.metadata import DEFAULT_ORIENTATION
-from porchlight.documents.errors import ImageTooLargeError, TooManyPagesError, UnsupportedMediaTypeError
+from porchlight.documents.errors import (
+    ImageTooLargeError,
+    TooManyPagesError,
+    UnsupportedMediaTypeError,
+)
 from porchlight.documents.limits import MAX_IMAGE_PIXELS
 
 # check_pixel_count replaces Pillow's limit, which only warns between 89 and 179 megapixels.
