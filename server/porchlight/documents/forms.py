@@ -30,7 +30,6 @@ class DocumentUpload:
     """Holds either `file` or the `pages` of a scan."""
 
     fields: DocumentFields
-    name: str
     file: BinaryIO | None
     pages: list[BinaryIO]
 
@@ -99,12 +98,13 @@ def _validate_form(form: FormData, fields_class: type[DocumentFields]) -> Docume
         raise InvalidFieldsError.from_issues(error.errors()) from None
 
     if pages and not files:
-        return DocumentUpload(fields, fields.name or "Scan", None, [page.file for page in pages])
+        fields.name = fields.name or "Scan"
+        return DocumentUpload(fields, None, [page.file for page in pages])
     if pages or len(files) != 1:
         message = "file: expected exactly one file, unless pages are sent instead"
         raise InvalidFieldsError(message, fields=["file"])
-    name = fields.name or normalize_name(files[0].filename or "") or "Document"
-    return DocumentUpload(fields, name, files[0].file, [])
+    fields.name = fields.name or normalize_name(files[0].filename or "") or "Document"
+    return DocumentUpload(fields, files[0].file, [])
 
 
 def _get_files(form: FormData, key: str) -> list[UploadFile]:

@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
+from fastapi import Path
 from pydantic import AfterValidator, Field
 
 from porchlight.documents.limits import MAX_NAME_LENGTH
@@ -9,6 +10,7 @@ from porchlight.documents.models import DocumentType
 from porchlight.documents.names import normalize_name
 from porchlight.schemas import Schema, Text
 
+DocumentId = Annotated[UUID, Path(alias="documentId")]
 DocumentName = Annotated[Text, Field(max_length=MAX_NAME_LENGTH), AfterValidator(normalize_name)]
 
 

@@ -11,6 +11,7 @@ from email.message import Message
 from email.utils import getaddresses, parsedate_to_datetime
 
 from porchlight.emails.errors import UnknownCharsetError
+from porchlight.schemas import check_year
 
 MAX_HEADER_LENGTH = 10_000
 UNSTRUCTURED_HEADERS = HeaderRegistry(use_default_map=False)
@@ -48,9 +49,12 @@ def get_sent_at(message: Message) -> datetime | None:
     """Return the Date header in UTC, or None if it is missing or invalid."""
     try:
         sent_at = parsedate_to_datetime(_get_raw_header(message, "Date"))
-        return sent_at.replace(tzinfo=sent_at.tzinfo or UTC).astimezone(UTC)
+        sent_at = sent_at.replace(tzinfo=sent_at.tzinfo or UTC).astimezone(UTC)
+        # A pagination cursor can only hold an instant in the years that check_year accepts.
+        check_year(sent_at)
     except (ValueError, OverflowError):
         return None
+    return sent_at
 
 
 def _get_raw_header(message: Message, name: str) -> str:

@@ -85,3 +85,9 @@ def render_first_page(pdf):
         image = bitmap.to_pil().copy()
         bitmap.close()
     return image
+
+
+def list_stored_files(settings):
+    """Return every file in the media directory, as rows refer to it."""
+    paths = (path for path in settings.media_directory.rglob("*") if path.is_file())
+    return {str(path.relative_to(settings.media_directory)) for path in paths}

@@ -42,6 +42,7 @@ def test_recipients_are_decoded(value, expected):
         ("Tue, 05 Jan 2027 09:30:00 -0800", datetime(2027, 1, 5, 17, 30, tzinfo=UTC)),
         ("5 Jan 2027 09:30:00 -0000", datetime(2027, 1, 5, 9, 30, tzinfo=UTC)),
         ("Fri, 31 Dec 9999 23:59:59 -0800", None),
+        ("Wed, 01 Jan 2600 00:00:00 +0000", None),
         ("yesterday", None),
     ],
 )
