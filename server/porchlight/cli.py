@@ -43,7 +43,7 @@ def create_agency(
 ) -> None:
     """Create an agency, and print its ID and API key. The key cannot be shown again."""
     try:
-        request = AgencyRequest(name=name, email_domains=email_domain)
+        request = AgencyRequest.model_validate({"name": name, "emailDomains": email_domain})
     except ValidationError as error:
         raise SystemExit(InvalidFieldsError.from_issues(error.errors()).message) from None
     asyncio.run(print_credentials(lambda db: service.create_agency(db, request=request)))

@@ -10,6 +10,7 @@ from porchlight.agencies.schemas import BranchRequest
 from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
 from porchlight.realtime.events import MemberChanged, publish_event
+from porchlight.referrals.derived import recompute_branch_dates
 from porchlight.upserts import assign_columns, insert_or_lock
 
 
@@ -36,6 +37,8 @@ async def put_branch(
         db, Branch, key={"agency_id": agency_id, "code": code}, columns=columns
     )
     changed_names = assign_columns(branch, columns)
+    if "time_zone" in changed_names:
+        await recompute_branch_dates(db, branch=branch)
     if changed_names:
         await resync_members(db, branch=branch)
     if is_created or changed_names:

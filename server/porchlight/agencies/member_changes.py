@@ -13,6 +13,7 @@ from porchlight.audit.service import record_audit_event
 from porchlight.auth.models import SignInCode, UserSession
 from porchlight.errors import InvalidFieldsError, NotFoundError
 from porchlight.realtime.events import MemberChanged, MemberRemoved, publish_event
+from porchlight.referrals.assignment import unassign_open_referrals
 from porchlight.upserts import assign_columns, insert_or_lock
 
 
@@ -45,8 +46,11 @@ async def put_member(
     user, is_created = await insert_or_lock(
         db, User, key={"agency_id": agency_id, "email": email}, columns=columns
     )
+    previous_branch_ids = set(user.branch_ids)
     changed_names = assign_columns(user, columns)
     if "branch_ids" in changed_names:
+        lost_branch_ids = previous_branch_ids - set(user.branch_ids)
+        await unassign_open_referrals(db, user=user, branch_ids=lost_branch_ids)
         await publish_event(db, MemberChanged(user_id=user.id))
     if is_created or changed_names:
         await record_audit_event(
@@ -72,6 +76,7 @@ async def remove_member(db: AsyncSession, *, agency_id: UUID, email: str) -> Non
     await db.execute(delete(SignInCode).filter_by(email=email))
     await db.execute(delete(UserSession).filter_by(user_id=user.id))
     await db.execute(delete(PushToken).filter_by(user_id=user.id))
+    await unassign_open_referrals(db, user=user, branch_ids=user.branch_ids)
     await publish_event(db, MemberRemoved(user_id=user.id))
     await record_audit_event(
         db, action=AuditAction.MEMBER_REMOVED, agency_id=agency_id, resource_id=user.id

@@ -1,6 +1,10 @@
 import asyncio
+from datetime import UTC, date, datetime
 
 import pytest
+from sqlalchemy import select
+
+from porchlight.referrals.models import Referral
 
 BODY = {"name": "South", "timeZone": "America/Denver"}
 PATH = "/platform/branches/south"
@@ -75,3 +79,13 @@ async def test_invalid_field_is_named(platform_client, field, value):
     response = await platform_client.put(PATH, json=BODY | {field: value})
 
     assert (response.status_code, response.json()["fields"]) == (422, [field])
+
+
+async def test_time_zone_change_recomputes_arrival_dates(
+    platform_client, create_referral, fetch_all
+):
+    await create_referral(received_at=datetime(2026, 3, 1, 20, tzinfo=UTC))
+
+    await platform_client.put("/platform/branches/north", json=BODY | {"timeZone": "Pacific/Guam"})
+
+    assert await fetch_all(select(Referral.received_on)) == [date(2026, 3, 2)]

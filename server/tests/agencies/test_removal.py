@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from porchlight.agencies.models import PushToken
+from porchlight.referrals.models import Referral
 
 PATH = "/platform/members/dana@harbor.example"
 BODY = {"displayName": "Dana Reyes", "role": "coordinator", "branchCodes": ["north"]}
@@ -52,3 +53,36 @@ async def test_reactivation_revives_no_session(client, platform_client):
     await platform_client.put(PATH, json=BODY)
 
     assert (await client.get("/me")).status_code == 401
+
+
+async def test_removal_unassigns_only_open_referrals(
+    platform_client, member, create_referral, fetch_all
+):
+    await create_referral(assignee_id=member.id, status="in_review")
+    admitted = await create_referral(assignee_id=member.id, status="admitted")
+
+    await platform_client.delete(PATH)
+
+    assert await fetch_all(select(Referral.id).filter_by(assignee_id=member.id)) == [admitted.id]
+
+
+async def test_losing_a_branch_unassigns_only_its_referrals(
+    platform_client, branch, create_branch, create_member, create_referral, fetch_all
+):
+    lost_branch = await create_branch()
+    user = await create_member(email="dana@harbor.example", branches=[branch, lost_branch])
+    await create_referral(branch=lost_branch, assignee_id=user.id)
+    kept = await create_referral(branch=branch, assignee_id=user.id)
+
+    await platform_client.put(PATH, json=BODY)
+
+    assert await fetch_all(select(Referral.id).filter_by(assignee_id=user.id)) == [kept.id]
+
+
+async def test_losing_a_branch_applies_to_the_next_request(client, platform_client, referral):
+    before = await client.get(f"/referrals/{referral.id}/documents")
+    await platform_client.put(PATH, json=BODY | {"branchCodes": []})
+
+    after = await client.get(f"/referrals/{referral.id}/documents")
+
+    assert (before.status_code, after.status_code) == (200, 404)
