@@ -18,8 +18,9 @@ import { startProcess } from '../stack/startProcess.mjs';
 const PHONE_FACING_HOST =
   process.env.DEV_LAN === 'true' ? '0.0.0.0' : LOOPBACK_HOST;
 
+/** Omits routine server logs and Metro's logo, which would push the sign-in codes off the screen. */
 function printOutput(name, line) {
-  if (line.trim()) {
+  if (/\w/.test(line) && !line.includes('"level": "info"')) {
     console.log(`[${name}] ${line}`);
   }
 }
@@ -61,8 +62,7 @@ function startMetro(port) {
       '--no-interactive',
     ],
     cwd: PROJECT_DIRECTORY,
-    // Metro's logo would push the addresses and logins off the screen.
-    onOutput: (name, line) => /\w/.test(line) && printOutput(name, line),
+    onOutput: printOutput,
   });
 }
 

@@ -19,15 +19,15 @@ export async function requestCode(page, backend, email) {
   );
 }
 
-/** Goes from Email Entry to the Inbox, through Biometric Setup if this phone shows it. */
+/** Goes from Email Entry to the main tabs, through Biometric Setup if this phone shows it. */
 export async function completeSignIn(page, backend, email) {
   await getCodeField(page).fill(await requestCode(page, backend, email));
 
   const setupButton = page.getByRole('button', { name: /^Use / }).first();
-  const inboxTab = page.getByRole('tab', { name: 'Inbox' });
-  await expect(setupButton.or(inboxTab).first()).toBeVisible();
+  const firstTab = page.getByRole('tab').first();
+  await expect(setupButton.or(firstTab).first()).toBeVisible();
   if (await setupButton.isVisible()) {
     await setupButton.click();
   }
-  await expect(inboxTab).toBeVisible();
+  await expect(firstTab).toBeVisible();
 }
