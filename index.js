@@ -1,9 +1,16 @@
-/**
- * @format
- */
-
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { apiUrl, name as appName } from './app.json';
+import { version } from './package.json';
+import App from './src/App';
+import { createNativeDevice } from './src/device/createNativeDevice';
+import { parseReleaseApiUrl } from './src/device/releaseApiUrl';
 
-AppRegistry.registerComponent(appName, () => App);
+const config = { apiUrl: parseReleaseApiUrl(apiUrl), appVersion: version };
+const device = createNativeDevice();
+
+function ReleaseApp() {
+  return <App config={config} device={device} />;
+}
+
+AppRegistry.registerComponent(appName, () => ReleaseApp);

@@ -100,7 +100,7 @@
  * @typedef {'granted' | 'denied' | 'undetermined'} PermissionStatus
  *
  * @typedef {object} Permission
- * @property {() => Promise<PermissionStatus>} getPermission
+ * @property {() => Promise<PermissionStatus>} getPermission Android reports notifications as 'denied' until the first prompt.
  * @property {() => Promise<PermissionStatus>} requestPermission Prompts if the system still allows it.
  */
 

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { postForm } from '../../../src/device/postForm';
 import { createBlobDirectory } from './blobDirectory';
 
 const directory = createBlobDirectory('files');
@@ -17,22 +18,6 @@ export async function readBlob(fileName) {
   return blob;
 }
 
-function sendRequest(
-  { url, headers, signal, onProgress },
-  progressOption,
-  options,
-) {
-  return axios({
-    url,
-    headers,
-    signal,
-    validateStatus: null,
-    [progressOption]: ({ loaded, total = 0 }) =>
-      onProgress?.({ loadedBytes: loaded, totalBytes: total }),
-    ...options,
-  });
-}
-
 async function uploadFiles({ fields, parts, ...request }) {
   const form = new FormData();
   Object.entries(fields).forEach(([name, value]) => form.append(name, value));
@@ -40,17 +25,17 @@ async function uploadFiles({ fields, parts, ...request }) {
     const blob = await readBlob(fileName);
     form.append(fieldName, new File([blob], fileName, { type: mimeType }));
   }
-  const { status, data } = await sendRequest(request, 'onUploadProgress', {
-    method: 'POST',
-    data: form,
-    responseType: 'text',
-  });
-  return { status, body: data };
+  return postForm(form, request);
 }
 
-async function downloadFile(request) {
-  const { status, data } = await sendRequest(request, 'onDownloadProgress', {
+async function downloadFile({ url, headers, onProgress, signal }) {
+  const { status, data } = await axios.get(url, {
+    headers,
+    signal,
     responseType: 'blob',
+    validateStatus: null,
+    onDownloadProgress: ({ loaded, total = 0 }) =>
+      onProgress?.({ loadedBytes: loaded, totalBytes: total }),
   });
   return status === 200
     ? { status, fileName: await storeBlob(data), body: '' }
