@@ -10,8 +10,10 @@ from porchlight.errors import InvalidFieldsError
 
 
 async def get_branch_by_code(db: AsyncSession, *, agency_id: UUID, code: str) -> Branch:
-    """Raises InvalidFieldsError, naming branchCode, if the agency has no such branch."""
-    branch = await db.scalar(select(Branch).filter_by(agency_id=agency_id, code=code))
+    """Return the branch, locked against changes. Raises InvalidFieldsError if there is none."""
+    branch = await db.scalar(
+        select(Branch).filter_by(agency_id=agency_id, code=code).with_for_update(read=True)
+    )
     if branch is None:
         raise InvalidFieldsError(f"branchCode: no branch has code={code!r}", fields=["branchCode"])
     return branch
