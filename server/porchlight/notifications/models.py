@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from porchlight.agencies.models import User
 from porchlight.messages.models import Message
@@ -44,6 +44,9 @@ class Notification(Base):
     created_at: Mapped[CreatedAt]
     # When the worker next considers emailing it. Null once it is emailed or needs no email.
     email_due_at: Mapped[datetime | None]
+
+    referral: Mapped[Referral] = relationship(lazy="raise")
+    message_preview: Mapped[str | None] = query_expression()
 
 
 class Escalation(Base):

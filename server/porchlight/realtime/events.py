@@ -27,7 +27,8 @@ class MessageCreated(BaseModel):
     type: Literal["message_created"] = "message_created"
     message_id: UUID
     referral_id: UUID
-    branch_id: UUID
+    # The socket that sent the message, which has its acknowledgement already.
+    connection_id: UUID
 
 
 class NotificationsCreated(BaseModel):

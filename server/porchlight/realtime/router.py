@@ -1,3 +1,20 @@
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
-router = APIRouter(tags=["realtime"])
+from fastapi import APIRouter, FastAPI
+
+from porchlight.realtime.handler import handle_socket
+from porchlight.realtime.hub import Hub
+
+
+@asynccontextmanager
+async def manage_hub(app: FastAPI) -> AsyncIterator[None]:
+    app.state.hub = Hub(
+        database_url=app.state.settings.database_url, session_factory=app.state.session_factory
+    )
+    async with app.state.hub.run():
+        yield
+
+
+router = APIRouter(lifespan=manage_hub)
+router.add_api_websocket_route("/ws", handle_socket)

@@ -1,0 +1,114 @@
+"""Pages of a referral's thread, and how far each user has read it."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from porchlight.agencies.models import User
+from porchlight.audit.models import AuditAction
+from porchlight.audit.service import record_audit_event
+from porchlight.messages.models import Message, ReadPosition
+from porchlight.messages.schemas import MessagePageParams, ReadPositionResponse
+from porchlight.notifications.models import Notification
+from porchlight.notifications.service import count_unread_notifications, mark_notifications_read
+from porchlight.pagination import decode_cursor, split_page
+from porchlight.referrals.access import get_visible_referral
+from porchlight.referrals.models import Referral
+from porchlight.schemas import NonNegativeInteger
+
+# The `since` and `before` of the next page.
+Bounds = tuple[NonNegativeInteger | None, NonNegativeInteger | None]
+MESSAGE_CURSOR: TypeAdapter[Bounds] = TypeAdapter(Bounds)
+
+SELECT_MESSAGES = select(Message).options(joinedload(Message.reply_to))
+
+UPSERT_READ_POSITION = (
+    insert(ReadPosition)
+    .values(last_read_sequence=bindparam("sequence"))
+    .on_conflict_do_update(
+        index_elements=[ReadPosition.user_id, ReadPosition.referral_id],
+        set_={
+            "last_read_sequence": func.greatest(
+                ReadPosition.last_read_sequence, bindparam("sequence")
+            )
+        },
+    )
+    .returning(ReadPosition.last_read_sequence)
+)
+
+
+async def list_messages(
+    db: AsyncSession, *, user: User, referral_id: UUID, params: MessagePageParams
+) -> tuple[Sequence[Message], str | None]:
+    """Return an ascending page and the next cursor. It pages backward unless `since` is set."""
+    await get_visible_referral(db, user=user, referral_id=referral_id)
+    since, before = params.since, params.before
+    if params.cursor:
+        since, before = decode_cursor(params.cursor, MESSAGE_CURSOR)
+
+    statement = SELECT_MESSAGES.where(Message.referral_id == referral_id).limit(params.limit + 1)
+    if before is not None:
+        statement = statement.where(Message.sequence < before)
+    if since is None:
+        statement = statement.order_by(Message.sequence.desc())
+    else:
+        statement = statement.where(Message.sequence > since).order_by(Message.sequence)
+    messages, next_cursor = split_page(
+        (await db.scalars(statement)).all(),
+        limit=params.limit,
+        get_sort_key=lambda last: (
+            (None, last.sequence) if since is None else (last.sequence, before)
+        ),
+    )
+
+    await record_audit_event(
+        db,
+        action=AuditAction.MESSAGES_READ,
+        agency_id=user.agency_id,
+        user_id=user.id,
+        referral_id=referral_id,
+    )
+    return sorted(messages, key=lambda message: message.sequence), next_cursor
+
+
+async def mark_thread_read(
+    db: AsyncSession, *, user: User, referral_id: UUID, sequence: int
+) -> ReadPositionResponse:
+    """Mark the messages up to `sequence` read, with their reply and mention notifications."""
+    referral = await get_visible_referral(db, user=user, referral_id=referral_id)
+    last_read_sequence = await advance_read_position(
+        db, user=user, referral=referral, sequence=sequence
+    )
+    await mark_notifications_read(
+        db,
+        Notification.referral_id == referral.id,
+        Notification.message_sequence <= last_read_sequence,
+        user=user,
+    )
+    return ReadPositionResponse(
+        last_read_sequence=last_read_sequence,
+        # A message that the user sent since `referral` was loaded is already in the position.
+        unread_count=max(0, referral.last_message_sequence - last_read_sequence),
+        unread_notification_count=await count_unread_notifications(db, user=user),
+    )
+
+
+async def advance_read_position(
+    db: AsyncSession, *, user: User, referral: Referral, sequence: int
+) -> int:
+    """Return the position after moving it toward `sequence`: never back, nor past the thread."""
+    connection = await db.connection()
+    result = await connection.execute(
+        UPSERT_READ_POSITION,
+        {
+            "user_id": user.id,
+            "referral_id": referral.id,
+            "sequence": min(sequence, referral.last_message_sequence),
+        },
+    )
+    return result.scalar_one()
