@@ -9,6 +9,7 @@ pytest_plugins = [
     "tests.support.factories",
     "tests.support.servers",
     "tests.support.smtp",
+    "tests.support.sockets",
 ]
 
 settings.register_profile(
