@@ -5,6 +5,7 @@ from hypothesis import HealthCheck, settings
 pytest_plugins = [
     "tests.support.application",
     "tests.support.clock",
+    "tests.support.chat",
     "tests.support.database",
     "tests.support.factories",
     "tests.support.servers",

@@ -48,7 +48,9 @@ async def test_back_fill_causes_no_notification_or_escalation(
     assert len(await fetch_all(select(Escalation))) == expected_count
 
 
-async def test_status_change_notifies_the_assignee(db, member, teammate, create_referral, fetch_all):
+async def test_status_change_notifies_the_assignee(
+    db, member, teammate, create_referral, fetch_all
+):
     referral = await create_referral(status="in_review", assignee_id=teammate.id)
 
     await notify_status_change(db, referral=referral, actor_id=member.id)

@@ -3,10 +3,10 @@ from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
+
 from porchlight.auth.models import UserSession
 from porchlight.messages.models import Message
 from porchlight.notifications.models import Notification
-
 from porchlight.notifications.triggers import notify_new_referral
 from porchlight.realtime.connection import Connection
 from porchlight.realtime.delivery import deliver_events
@@ -78,7 +78,13 @@ async def test_two_processes_deliver_to_each_others_sockets(
 
 
 async def test_member_who_lost_the_branch_receives_nothing(
-    socket, teammate_socket, teammate, referral, create_notification, update_row, publish,
+    socket,
+    teammate_socket,
+    teammate,
+    referral,
+    create_notification,
+    update_row,
+    publish,
     collect_frames,
 ):
     notification = await create_notification(user=teammate)

@@ -70,7 +70,12 @@ async def test_referral_in_review_is_not_emailed(due_referral, update_row, run_j
 
 @pytest.mark.parametrize(
     "columns",
-    [{"notify_email": False}, {"notify_new_referral": False}, {"active": False}, {"branch_ids": []}],
+    [
+        {"notify_email": False},
+        {"notify_new_referral": False},
+        {"active": False},
+        {"branch_ids": []},
+    ],
 )
 async def test_member_who_opted_out_or_lost_access_is_not_emailed(
     due_referral, member, update_row, run_jobs, smtp_sink, columns
