@@ -1,6 +1,7 @@
 // Renders the icons and launch logos of both platforms from assets/logo.svg.
 import { chromium } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { findChromium } from '../../e2e/support/findChromium.mjs';
 
 const ANDROID_DIRECTORY = 'android/app/src/main/res';
 const IOS_DIRECTORY = 'ios/Porchlight/Images.xcassets';
@@ -73,7 +74,7 @@ const images = [
 
 const logo = await readFile('assets/logo.svg', 'utf8');
 const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH,
+  executablePath: findChromium(),
 });
 const page = await browser.newPage();
 for (const { path, size, css } of images) {
