@@ -4,19 +4,22 @@ import asyncio
 from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
+from functools import partial
 from typing import BinaryIO, TypeVar
 
-from porchlight.documents.conversion.fax import build_fax_pdf
+from porchlight.documents.conversion.fax import convert_fax_pages
 from porchlight.documents.conversion.images import inspect_image
 from porchlight.documents.conversion.metadata import DEFAULT_ORIENTATION, strip_metadata
-from porchlight.documents.conversion.pdf import inspect_pdf
-from porchlight.documents.conversion.scan import build_scan_pdf
+from porchlight.documents.conversion.pdf import inspect_pdf, write_merged_pdf
+from porchlight.documents.conversion.scan import write_scan_pdf
 from porchlight.documents.errors import UnsupportedMediaTypeError
 from porchlight.documents.media_types import MediaType, detect_media_type
 from porchlight.documents.storage import FileBatch
 
-# Few threads bound the memory of concurrent uploads; a second keeps one long fax from delaying all.
-INGESTION_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="ingestion")
+# Converting one upload at a time bounds memory. The platform has a thread of its own, so that a
+# long fax or a large email does not delay the staff's uploads.
+STAFF_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="staff-ingestion")
+PLATFORM_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="platform-ingestion")
 
 Result = TypeVar("Result")
 
@@ -33,9 +36,10 @@ class StoredFile:
     is_password_protected: bool
 
 
-async def run_ingestion(function: Callable[[], Result]) -> Result:
+async def run_ingestion(function: Callable[[], Result], *, is_platform: bool) -> Result:
     """Call `function` off the event loop."""
-    return await asyncio.get_running_loop().run_in_executor(INGESTION_EXECUTOR, function)
+    executor = PLATFORM_EXECUTOR if is_platform else STAFF_EXECUTOR
+    return await asyncio.get_running_loop().run_in_executor(executor, function)
 
 
 def store_staff_file(batch: FileBatch, file: BinaryIO) -> StoredFile:
@@ -63,9 +67,10 @@ def store_received_file(batch: FileBatch, file: BinaryIO) -> StoredFile:
 
 
 def store_scan(batch: FileBatch, pages: Sequence[BinaryIO]) -> StoredFile:
-    pdf, thumbnail = build_scan_pdf(pages)
+    storage_path = batch.create_file(partial(write_scan_pdf, pages))
+    thumbnail = inspect_image(pages[0]).thumbnail
     return _describe_file(
-        batch, batch.write_file([pdf]), MediaType.PDF, page_count=len(pages), thumbnail=thumbnail
+        batch, storage_path, MediaType.PDF, page_count=len(pages), thumbnail=thumbnail
     )
 
 
@@ -86,10 +91,10 @@ def _store_photo(batch: FileBatch, file: BinaryIO, media_type: MediaType) -> Sto
 
 def _store_fax(batch: FileBatch, file: BinaryIO) -> StoredFile:
     try:
-        pdf = build_fax_pdf(file)
+        page_pdfs = convert_fax_pages(file)
     except UnsupportedMediaTypeError:
         return _describe_file(batch, batch.copy_file(file), MediaType.TIFF, page_count=0)
-    return _describe_pdf(batch, batch.write_file([pdf]))
+    return _describe_pdf(batch, batch.create_file(partial(write_merged_pdf, page_pdfs)))
 
 
 def _describe_pdf(batch: FileBatch, storage_path: str) -> StoredFile:

@@ -34,7 +34,9 @@ async def upload_document(
 ) -> tuple[Document, bool]:
     """Store and commit an upload. Return the document and whether this call created it."""
     async with commit_with_files(db, media_directory) as batch:
-        stored_file = await run_ingestion(lambda: store_content(batch))
+        stored_file = await run_ingestion(
+            lambda: store_content(batch), is_platform=access.user_id is None
+        )
         # The lock serializes concurrent retries, so that the later ones find the first.
         referral = await access.lock_referral()
         if existing := await _find_document(db, referral=referral, client_id=fields.client_id):

@@ -6,7 +6,7 @@ after a crash or a lost database connection is resolved by `delete_abandoned_fil
 """
 
 import os
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager, suppress
 from datetime import datetime
 from functools import partial
@@ -27,7 +27,7 @@ class FileBatch:
         self.media_directory = media_directory
         self._storage_paths: list[str] = []
 
-    def write_file(self, chunks: Iterable[bytes | memoryview]) -> str:
+    def create_file(self, write_content: Callable[[BinaryIO], None]) -> str:
         """Write a new file, flush it to disk and return its path within the media directory."""
         storage_path = _get_storage_path(uuid4().hex)
         path = self.media_directory / storage_path
@@ -36,12 +36,15 @@ class FileBatch:
             _get_marker_path(self.media_directory, storage_path).touch()
             path.parent.mkdir(exist_ok=True)
             with path.open("xb") as file:
-                file.writelines(chunks)
+                write_content(file)
                 file.flush()
                 os.fsync(file.fileno())
             _sync_directory(path.parent)
             _sync_directory(self.media_directory)
         return storage_path
+
+    def write_file(self, chunks: Iterable[bytes | memoryview]) -> str:
+        return self.create_file(lambda file: file.writelines(chunks))
 
     def copy_file(self, source: BinaryIO) -> str:
         source.seek(0)

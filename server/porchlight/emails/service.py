@@ -37,7 +37,7 @@ async def add_email(
 ) -> tuple[ReferralEmail, bool]:
     """Store and commit a raw message. Return the email and whether this call created it."""
     async with commit_with_files(db, media_directory) as batch:
-        stored_email = await run_ingestion(lambda: store_email(batch, file))
+        stored_email = await run_ingestion(lambda: store_email(batch, file), is_platform=True)
         # The lock serializes concurrent retries, so that the later ones find the first.
         referral = await access.lock_referral()
         existing = await db.scalar(

@@ -74,13 +74,13 @@ def get_quadrant_colors(image):
 
 
 def get_page_sizes(pdf):
-    with pdfium.PdfDocument(bytes(pdf)) as document:
+    with pdfium.PdfDocument(pdf) as document:
         sizes = [document.get_page_size(index) for index in range(len(document))]
     return [(round(width), round(height)) for width, height in sizes]
 
 
 def render_first_page(pdf):
-    with pdfium.PdfDocument(bytes(pdf)) as document:
+    with pdfium.PdfDocument(pdf) as document:
         bitmap = document[0].render(scale=0.2)
         image = bitmap.to_pil().copy()
         bitmap.close()

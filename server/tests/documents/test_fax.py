@@ -3,7 +3,8 @@ import io
 import pytest
 from PIL import ExifTags
 
-from porchlight.documents.conversion.fax import build_fax_pdf
+from porchlight.documents.conversion.fax import convert_fax_pages
+from porchlight.documents.conversion.pdf import write_merged_pdf
 from porchlight.documents.errors import TooManyPagesError
 from tests.documents.files import (
     QUADRANT_COLORS,
@@ -16,7 +17,9 @@ from tests.documents.files import (
 
 
 def convert_fax(content):
-    return build_fax_pdf(io.BytesIO(content))
+    output = io.BytesIO()
+    write_merged_pdf(convert_fax_pages(io.BytesIO(content)), output)
+    return output.getvalue()
 
 
 @pytest.mark.parametrize(

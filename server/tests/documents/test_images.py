@@ -51,6 +51,12 @@ def test_png_thumbnail_has_the_displayed_gray_level(image, expected_gray):
     assert decode_image(thumbnail).convert("L").getpixel((0, 0)) == expected_gray
 
 
+def test_transparent_16_bit_sample_is_white():
+    thumbnail = create_thumbnail(encode_image(Image.new("I;16", (8, 8), 7), "PNG", transparency=7))
+
+    assert decode_image(thumbnail).getpixel((0, 0)) == 255
+
+
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 def test_damaged_exif_is_ignored(image_format):
     content = encode_image(Image.new("RGB", (8, 8)), image_format, exif=b"Exif\x00\x00damaged!")

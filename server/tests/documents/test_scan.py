@@ -1,9 +1,11 @@
+import errno
 import io
+from unittest.mock import Mock
 
 import pytest
 from PIL import Image
 
-from porchlight.documents.conversion.scan import build_scan_pdf
+from porchlight.documents.conversion.scan import write_scan_pdf
 from porchlight.documents.errors import UnsupportedMediaTypeError
 from tests.documents.files import (
     LOCATION,
@@ -19,8 +21,9 @@ from tests.documents.files import (
 
 
 def build_scan(*pages):
-    pdf, _thumbnail = build_scan_pdf([io.BytesIO(page) for page in pages])
-    return bytes(pdf)
+    output = io.BytesIO()
+    write_scan_pdf([io.BytesIO(page) for page in pages], output)
+    return output.getvalue()
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
@@ -58,3 +61,10 @@ def test_pdf_has_no_location(image_format):
 def test_one_invalid_page_refuses_the_scan(page):
     with pytest.raises(UnsupportedMediaTypeError):
         build_scan(build_photo(), page)
+
+
+def test_full_disk_raises_instead_of_truncating_the_pdf():
+    output = Mock(write=Mock(side_effect=OSError(errno.ENOSPC, "No space left on device")))
+
+    with pytest.raises(OSError, match="No space left"):
+        write_scan_pdf([io.BytesIO(build_photo())], output)

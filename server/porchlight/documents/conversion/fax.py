@@ -1,4 +1,4 @@
-"""Converts a TIFF fax into a PDF."""
+"""Converts the pages of a TIFF fax into PDF pages."""
 
 import io
 from typing import BinaryIO
@@ -13,7 +13,6 @@ from porchlight.documents.conversion.images import (
     get_orientation,
     open_image,
 )
-from porchlight.documents.conversion.pdf import merge_pdfs
 from porchlight.documents.errors import TooManyPagesError
 from porchlight.documents.limits import MAX_FAX_PAGES
 
@@ -23,12 +22,11 @@ UNITS_PER_INCH = {INCH_UNIT: 1.0, 3: 2.54}
 MIN_PLAUSIBLE_DPI = 30
 
 
-def build_fax_pdf(file: BinaryIO) -> memoryview:
-    """Return a PDF with each page of the TIFF at its physical size."""
+def convert_fax_pages(file: BinaryIO) -> list[bytes]:
+    """Return a one-page PDF for each page of the TIFF, at its physical size."""
     with open_image(file) as tiff:
         _check_limits(tiff)
-        page_pdfs = [_convert_page(page) for page in ImageSequence.Iterator(tiff)]
-    return merge_pdfs(page_pdfs)
+        return [_convert_page(page) for page in ImageSequence.Iterator(tiff)]
 
 
 def _check_limits(tiff: Image.Image) -> None:

@@ -101,7 +101,9 @@ def flatten_image(image: Image.Image) -> Image.Image:
     """Return `image` as 8-bit gray or RGB, with transparent areas white."""
     if image.mode.startswith("I;16"):
         # convert() clips 16-bit samples instead of scaling them.
-        return image.convert("I").point(lambda sample: sample / 256).convert("L")
+        transparent_sample = image.info.get("transparency")
+        table = [255 if sample == transparent_sample else sample >> 8 for sample in range(2**16)]
+        return image.convert("I").point(table, "L")
     if image.has_transparency_data:
         foreground = image if image.mode == "RGBA" else image.convert("RGBA")
         background = Image.new("RGB", image.size, "white")

@@ -11,6 +11,7 @@ from collections.abc import Iterable
 from contextlib import closing
 from dataclasses import dataclass
 from pathlib import Path
+from typing import BinaryIO
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_raw
@@ -50,6 +51,20 @@ class JpegPage:
     height: float
 
 
+@dataclass
+class PdfOutput:
+    """Records a failed write, since pdfium writes through a ctypes callback that cannot raise."""
+
+    file: BinaryIO
+    error: OSError | None = None
+
+    def write(self, chunk: bytes) -> None:
+        try:
+            self.file.write(chunk)
+        except OSError as error:
+            self.error = error
+
+
 def inspect_pdf(path: Path) -> PdfInfo:
     """Count the pages and render the first. Raises UnsupportedMediaTypeError if unreadable."""
     with PDFIUM_LOCK:
@@ -66,7 +81,7 @@ def inspect_pdf(path: Path) -> PdfInfo:
             return PdfInfo(page_count=len(document), thumbnail=_render_thumbnail(document))
 
 
-def build_pdf_from_jpegs(pages: Iterable[JpegPage]) -> memoryview:
+def write_jpeg_pdf(pages: Iterable[JpegPage], output: BinaryIO) -> None:
     """Embed each JPEG without decoding it."""
     with PDFIUM_LOCK, pdfium.PdfDocument.new() as document:
         for jpeg_page in pages:
@@ -77,22 +92,22 @@ def build_pdf_from_jpegs(pages: Iterable[JpegPage]) -> memoryview:
                 matrix = pdfium.PdfMatrix(*MATRIX_BY_ORIENTATION[jpeg_page.orientation])
                 image.set_matrix(matrix.scale(jpeg_page.width, jpeg_page.height))
                 page.gen_content()
-        return _serialize_pdf(document)
+        _save_pdf(document, output)
 
 
-def merge_pdfs(pdfs: Iterable[bytes]) -> memoryview:
+def write_merged_pdf(pdfs: Iterable[bytes], output: BinaryIO) -> None:
     with PDFIUM_LOCK, pdfium.PdfDocument.new() as document:
         for pdf in pdfs:
             with pdfium.PdfDocument(pdf) as source:
                 document.import_pages(source)
-        return _serialize_pdf(document)
+        _save_pdf(document, output)
 
 
-def _serialize_pdf(document: pdfium.PdfDocument) -> memoryview:
-    # pdfium writes through a ctypes callback, which would swallow the OSError of a full disk.
-    output = io.BytesIO()
+def _save_pdf(document: pdfium.PdfDocument, file: BinaryIO) -> None:
+    output = PdfOutput(file)
     document.save(output)
-    return output.getbuffer()
+    if output.error:
+        raise output.error
 
 
 def _render_thumbnail(document: pdfium.PdfDocument) -> bytes | None:

@@ -12,18 +12,18 @@ from porchlight.documents.conversion.images import (
     open_image,
 )
 from porchlight.documents.conversion.metadata import strip_metadata
-from porchlight.documents.conversion.pdf import JpegPage, build_pdf_from_jpegs
+from porchlight.documents.conversion.pdf import JpegPage, write_jpeg_pdf
 from porchlight.documents.errors import UnsupportedMediaTypeError
 from porchlight.documents.media_types import MediaType, detect_media_type
 
 LETTER_WIDTH_POINTS = 612
 
 
-def build_scan_pdf(files: Sequence[BinaryIO]) -> tuple[memoryview, bytes]:
-    """Return a PDF with one upright, letter-width page for each image, and its thumbnail."""
+def write_scan_pdf(files: Sequence[BinaryIO], output: BinaryIO) -> None:
+    """Write a PDF with one upright, letter-width page for each image."""
     images = [_inspect_page(file) for file in files]
     pages = (_build_page(file, image) for file, image in zip(files, images, strict=True))
-    return build_pdf_from_jpegs(pages), inspect_image(files[0]).thumbnail
+    write_jpeg_pdf(pages, output)
 
 
 def _inspect_page(file: BinaryIO) -> ImageInfo:
