@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from porchlight.audit.models import AuditAction
+from porchlight.audit.models import ActorType, AuditAction
 from porchlight.audit.service import record_audit_event
 from porchlight.clock import get_current_time
 from porchlight.realtime.events import ReferralChanged, publish_event
@@ -41,6 +41,7 @@ async def record_referral_change(
     *,
     action: AuditAction,
     user_id: UUID | None,
+    actor_type: ActorType | None = None,
     resource_id: UUID | None = None,
     details: Mapping[str, object] | None = None,
     previous_branch_id: UUID | None = None,
@@ -52,6 +53,7 @@ async def record_referral_change(
         action=action,
         agency_id=referral.agency_id,
         user_id=user_id,
+        actor_type=actor_type,
         referral_id=referral.id,
         resource_id=resource_id,
         details=details,

@@ -88,6 +88,7 @@ class Referral(Base):
     patient_match_key: Mapped[str]
     assessment_due_at: Mapped[datetime | None]
     first_action_at: Mapped[datetime | None]
+    loss_reason_code: Mapped[ReasonCode | None]
     open_flag_count: Mapped[int] = mapped_column(default=0)
     last_message_sequence: Mapped[int] = mapped_column(default=0)
 

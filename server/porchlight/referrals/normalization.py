@@ -33,9 +33,13 @@ def build_patient_match_key(*, patient_first: str, patient_last: str, dob: date)
 
 
 def build_member_match_key(*, payer: str, member_id: str) -> str | None:
-    """Return a key shared by the same `payer` and `member_id`, or None if either is blank."""
-    parts = [join_tokens(payer), join_tokens(member_id)]
-    return " ".join(parts) if all(parts) else None
+    """Return a key shared by the same `payer` and `member_id`.
+
+    A `member_id` without a digit is a placeholder, such as "unknown", and has no key.
+    """
+    if not any(character.isdigit() for character in member_id):
+        return None
+    return f"{join_tokens(payer)} {join_tokens(member_id)}"
 
 
 def join_tokens(text: str) -> str:

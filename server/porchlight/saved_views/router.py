@@ -1,3 +1,67 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["saved views"])
+from fastapi import APIRouter, Path, status
+from pydantic import TypeAdapter
+from sqlalchemy import select
+
+from porchlight.auth.dependencies import CurrentUser
+from porchlight.database import DbSession
+from porchlight.pagination import Page, PageQuery, fetch_page
+from porchlight.saved_views.models import SavedView
+from porchlight.saved_views.schemas import (
+    SavedViewOrder,
+    SavedViewRequest,
+    SavedViewResponse,
+    SavedViewUpdate,
+)
+from porchlight.saved_views.service import create_view, delete_view, reorder_views, update_view
+from porchlight.schemas import NonNegativeInteger
+
+POSITION_CURSOR = TypeAdapter(tuple[NonNegativeInteger, UUID])
+
+ViewId = Annotated[UUID, Path(alias="viewId")]
+
+router = APIRouter(prefix="/saved-views", tags=["saved views"])
+
+
+@router.get("")
+async def list_saved_views(
+    db: DbSession, user: CurrentUser, params: PageQuery
+) -> Page[SavedViewResponse]:
+    views, next_cursor = await fetch_page(
+        db,
+        select(SavedView).filter_by(user_id=user.id),
+        params=params,
+        order_by=[SavedView.position, SavedView.id],
+        cursor_type=POSITION_CURSOR,
+    )
+    return Page[SavedViewResponse](items=views, next_cursor=next_cursor)
+
+
+@router.post("", status_code=status.HTTP_201_CREATED)
+async def create_saved_view(
+    db: DbSession, user: CurrentUser, body: SavedViewRequest
+) -> SavedViewResponse:
+    return SavedViewResponse.model_validate(await create_view(db, user=user, request=body))
+
+
+@router.put("/order")
+async def reorder_saved_views(
+    db: DbSession, user: CurrentUser, body: SavedViewOrder
+) -> Page[SavedViewResponse]:
+    views = await reorder_views(db, user=user, ids=body.ids)
+    return Page[SavedViewResponse](items=views, next_cursor=None)
+
+
+@router.patch("/{viewId}")
+async def update_saved_view(
+    db: DbSession, user: CurrentUser, view_id: ViewId, body: SavedViewUpdate
+) -> SavedViewResponse:
+    view = await update_view(db, user=user, view_id=view_id, update=body)
+    return SavedViewResponse.model_validate(view)
+
+
+@router.delete("/{viewId}", status_code=status.HTTP_204_NO_CONTENT)
+async def delete_saved_view(db: DbSession, user: CurrentUser, view_id: ViewId) -> None:
+    await delete_view(db, user=user, view_id=view_id)

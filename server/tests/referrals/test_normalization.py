@@ -50,6 +50,6 @@ def test_member_match_key_ignores_case_and_dashes():
     assert key == build_member_match_key(payer="MEDICARE", member_id="1eg4te5mk73")
 
 
-@pytest.mark.parametrize("member_id", ["", " ", "--"])
-def test_blank_member_id_has_no_member_match_key(member_id):
+@pytest.mark.parametrize("member_id", ["", "--", "N/A", "unknown"])
+def test_placeholder_member_id_has_no_member_match_key(member_id):
     assert build_member_match_key(payer="Medicare", member_id=member_id) is None
