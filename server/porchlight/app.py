@@ -10,30 +10,42 @@ from pydantic.alias_generators import to_camel
 from porchlight.agencies.router import router as agencies_router
 from porchlight.auth.router import router as auth_router
 from porchlight.body_limit import BodyLimitMiddleware
+from porchlight.checklist.router import router as checklist_router
 from porchlight.database import create_engine, create_session_factory
 from porchlight.documents.router import router as documents_router
 from porchlight.emails.router import router as emails_router
 from porchlight.error_handlers import ERROR_RESPONSES, add_error_handlers
+from porchlight.flags.router import router as flags_router
 from porchlight.health import router as health_router
 from porchlight.insights.router import router as insights_router
+from porchlight.intake_warnings.router import router as intake_warnings_router
 from porchlight.logs import configure_logging
 from porchlight.messages.router import router as messages_router
 from porchlight.notifications.router import router as notifications_router
 from porchlight.platform_api.router import router as platform_router
 from porchlight.realtime.router import router as realtime_router
+from porchlight.records.router import router as records_router
 from porchlight.referrals.router import router as referrals_router
 from porchlight.request_context import RequestContextMiddleware
 from porchlight.saved_views.router import router as saved_views_router
+from porchlight.search.router import router as search_router
 from porchlight.settings import Settings, load_settings
+from porchlight.timeline.router import router as timeline_router
 
 # Routes are matched in order, so the most requested come first.
 ROUTERS = (
+    search_router,
     referrals_router,
+    records_router,
     platform_router,
     messages_router,
     notifications_router,
     documents_router,
     emails_router,
+    timeline_router,
+    flags_router,
+    checklist_router,
+    intake_warnings_router,
     saved_views_router,
     insights_router,
     auth_router,

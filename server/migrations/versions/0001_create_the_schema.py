@@ -147,6 +147,13 @@ def upgrade() -> None:
         sa.Column("patient_match_key", sa.Text(), nullable=False),
         sa.Column("assessment_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("first_action_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("loss_reason_code", sa.String(40), nullable=True),
+        sa.Column(
+            "start_date_sort_key",
+            sa.Date(),
+            sa.Computed("COALESCE(requested_start, '9999-01-01'::date)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("open_flag_count", sa.Integer(), nullable=False),
         sa.Column("last_message_sequence", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["agency_id"], ["agencies.id"]),
@@ -162,9 +169,9 @@ def upgrade() -> None:
         "ix_referrals_agency_id_received_at_id", "referrals", ["agency_id", "received_at", "id"]
     )
     op.create_index(
-        "ix_referrals_agency_id_requested_start_id",
+        "ix_referrals_agency_id_start_date_sort_key_id",
         "referrals",
-        ["agency_id", "requested_start", "id"],
+        ["agency_id", "start_date_sort_key", "id"],
     )
     op.create_index(
         "ix_referrals_agency_id_status_received_at_id",

@@ -18,7 +18,9 @@ async def load_insights(db: AsyncSession, *, user: User, days: InsightsPeriod) -
     """Summarize the visible referrals that arrived in the last `days` dates, today included."""
     today = await get_latest_local_date(db, user=user)
     dates = [today - timedelta(days=offset) for offset in reversed(range(days))]
-    condition = and_(build_visibility_condition(user), Referral.received_on.between(dates[0], today))
+    condition = and_(
+        build_visibility_condition(user), Referral.received_on.between(dates[0], today)
+    )
     conversion = await queries.fetch_conversion(db, condition)
     insights = Insights(
         **dict(conversion),

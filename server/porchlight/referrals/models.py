@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -19,6 +19,9 @@ from porchlight.referrals.enums import (
     ServiceLine,
 )
 
+# Later than any date that the API accepts, so that a referral without a start date sorts last.
+MISSING_START_DATE = date(9999, 1, 1)
+
 
 class Referral(Base):
     __tablename__ = "referrals"
@@ -28,7 +31,7 @@ class Referral(Base):
         Index(None, "branch_id", "received_at", "id"),
         Index(None, "assignee_id", "received_at", "id"),
         Index(None, "agency_id", "status", "received_at", "id"),
-        Index(None, "agency_id", "requested_start", "id"),
+        Index(None, "agency_id", "start_date_sort_key", "id"),
         Index(None, "agency_id", "updated_at", "id"),
         Index(None, "agency_id", "patient_match_key"),
         Index(
@@ -85,6 +88,10 @@ class Referral(Base):
     # Derived values, written under the row lock.
     search_text: Mapped[str]
     received_on: Mapped[date]
+    start_date_sort_key: Mapped[date] = mapped_column(
+        Computed(f"COALESCE(requested_start, '{MISSING_START_DATE}'::date)", persisted=True),
+        deferred=True,
+    )
     patient_match_key: Mapped[str]
     assessment_due_at: Mapped[datetime | None]
     first_action_at: Mapped[datetime | None]
