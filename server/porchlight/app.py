@@ -77,6 +77,8 @@ def build_api() -> FastAPI:
         redirect_slashes=False,
         # The interactive pages load third-party scripts. The schema is committed as openapi.json.
         openapi_url=None,
+        # OpenTelemetry would export paths and exception messages, which the logs leave out.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)

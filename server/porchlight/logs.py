@@ -83,6 +83,7 @@ def configure_logging() -> None:
         logger_factory=create_stderr_logger,
     )
     logging.basicConfig(handlers=[LibraryLogHandler()], level=logging.WARNING, force=True)
+    logging.captureWarnings(True)
     logging.getLogger("uvicorn").handlers = []
     logging.getLogger("uvicorn").propagate = True
     # At the debug level, uvicorn logs WebSocket frames. Its access log holds paths.

@@ -14,6 +14,7 @@ from porchlight.errors import ApiError
 from porchlight.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 10
+DEFAULT_SENDER_NAME = "Porchlight"
 
 
 class MailUnavailableError(ApiError):
@@ -30,8 +31,10 @@ def generate_message_id(domain: str) -> str:
 
 def build_message(settings: Settings, *, to: str, subject: str, body: str) -> EmailMessage:
     username, _, domain = settings.mail_from.email.rpartition("@")
+    # NameEmail repeats the username as the name of a bare address.
+    name = DEFAULT_SENDER_NAME if settings.mail_from.name == username else settings.mail_from.name
     message = EmailMessage()
-    message["From"] = Address(settings.mail_from.name, username, domain)
+    message["From"] = Address(name, username, domain)
     message["To"] = to
     message["Subject"] = " ".join(subject.split())
     message["Date"] = format_datetime(get_current_time())

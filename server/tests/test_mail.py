@@ -1,4 +1,5 @@
 import pytest
+from pydantic import NameEmail, TypeAdapter
 
 from porchlight.mail import MailUnavailableError, send_email
 
@@ -17,3 +18,18 @@ async def test_line_break_in_a_subject_adds_no_header(settings, smtp_sink):
     await send_email(settings, to="dana@harbor.example", subject="North\r\nBcc: x", body="Body")
 
     assert smtp_sink.messages[0]["Subject"] == "North Bcc: x"
+
+
+@pytest.mark.parametrize(
+    ("mail_from", "expected"),
+    [
+        ("no-reply@harbor.example", "Porchlight <no-reply@harbor.example>"),
+        ("Intake <no-reply@harbor.example>", "Intake <no-reply@harbor.example>"),
+    ],
+)
+async def test_sender_has_a_display_name(settings, smtp_sink, mail_from, expected):
+    settings.mail_from = TypeAdapter(NameEmail).validate_python(mail_from)
+
+    await send_email(settings, to="dana@harbor.example", subject="Subject", body="Body")
+
+    assert smtp_sink.messages[0]["From"] == expected
