@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ReferralDetailScreen } from '../screens/referral/ReferralDetailScreen';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -9,6 +10,7 @@ export function MainNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="ReferralDetail" component={ReferralDetailScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,8 +1,14 @@
 import { appStatusReducer } from './appStatusSlice';
+import { insightsReducer } from './insightsSlice';
 import { lockReducer } from './lockSlice';
 import { membersReducer } from './membersSlice';
+import {
+  emailBodiesReducer,
+  selectStoredBodies,
+} from './referrals/emailBodiesSlice';
 import { recentReferralsReducer } from './referrals/recentReferralsSlice';
 import { recordsReducer, selectCachedRecords } from './referrals/recordsSlice';
+import { timelinesReducer } from './referrals/timelinesSlice';
 import { sessionReducer } from './session/sessionSlice';
 
 /**
@@ -37,6 +43,21 @@ export const SLICES = {
   },
   recentReferrals: {
     reducer: recentReferralsReducer,
+    lifetime: 'session',
+    persist: { version: 1 },
+  },
+  timelines: {
+    reducer: timelinesReducer,
+    lifetime: 'session',
+    persist: { version: 1 },
+  },
+  emailBodies: {
+    reducer: emailBodiesReducer,
+    lifetime: 'session',
+    persist: { version: 1, selectStored: selectStoredBodies },
+  },
+  insights: {
+    reducer: insightsReducer,
     lifetime: 'session',
     persist: { version: 1 },
   },

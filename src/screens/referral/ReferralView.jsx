@@ -1,0 +1,67 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { OfflineBanner } from '../../components/app/OfflineBanner';
+import { Screen, ScrollableTabs } from '../../components/common';
+import { ChangeStatusSheet } from '../../components/referral';
+import { buildTabs } from './buildTabs';
+import { CollapsibleSummary } from './summary/CollapsibleSummary';
+import { ReferralHeader } from './summary/ReferralHeader';
+import { SummaryCard } from './summary/SummaryCard';
+import { useCollapseOnScroll } from './summary/useCollapseOnScroll';
+import { TabContent } from './TabContent';
+
+export function ReferralView({ record, recordLoad }) {
+  const navigation = useNavigation();
+  const { tab = 'details' } = useRoute().params;
+  const { referral } = record;
+  const [isStatusSheetVisible, setIsStatusSheetVisible] = useState(false);
+  const [summaryHeight, setSummaryHeight] = useState(0);
+  const { isScrolled, handleScroll } = useCollapseOnScroll(tab, summaryHeight);
+  const isCollapsed = isScrolled || tab === 'chat';
+  const openStatusSheet = () => setIsStatusSheetVisible(true);
+
+  function selectTab(key) {
+    navigation.setParams({
+      tab: key,
+      messageId: undefined,
+      messageSequence: undefined,
+    });
+  }
+
+  return (
+    <Screen edges={['bottom']}>
+      <ReferralHeader
+        referral={referral}
+        isCollapsed={isCollapsed}
+        onBack={navigation.goBack}
+        onChangeStatus={openStatusSheet}
+      />
+      <OfflineBanner />
+      <CollapsibleSummary
+        isCollapsed={isCollapsed}
+        height={summaryHeight}
+        onHeightChange={setSummaryHeight}
+      >
+        <SummaryCard referral={referral} onChangeStatus={openStatusSheet} />
+      </CollapsibleSummary>
+      <ScrollableTabs
+        tabs={buildTabs(record)}
+        selectedKey={tab}
+        onSelect={selectTab}
+      />
+      <TabContent
+        tab={tab}
+        record={record}
+        recordLoad={recordLoad}
+        onScroll={handleScroll}
+        onSelectTab={selectTab}
+      />
+      <ChangeStatusSheet
+        referral={referral}
+        visible={isStatusSheetVisible}
+        onClose={() => setIsStatusSheetVisible(false)}
+      />
+    </Screen>
+  );
+}

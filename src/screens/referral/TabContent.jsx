@@ -1,0 +1,39 @@
+import { ScrollContent } from '../../components/common';
+import { isRecordComplete } from '../../store/referrals/recordsSlice';
+import { DetailsTab } from './details/DetailsTab';
+import { EligibilityTab } from './eligibility/EligibilityTab';
+import { EmailsTab } from './emails/EmailsTab';
+import { FlagsTab } from './flags/FlagsTab';
+import { RecordPlaceholder } from './RecordPlaceholder';
+import { useRelatedLoads } from './useRelatedLoads';
+
+const SCROLL_THROTTLE_MS = 32;
+
+export function TabContent({ tab, record, recordLoad, onScroll, onSelectTab }) {
+  const { timelineLoad, emailsLoad } = useRelatedLoads(record);
+  const isComplete = isRecordComplete(record);
+
+  return (
+    <ScrollContent
+      key={tab}
+      onScroll={onScroll}
+      scrollEventThrottle={SCROLL_THROTTLE_MS}
+    >
+      {tab === 'details' && (
+        <DetailsTab
+          record={record}
+          timelineLoad={timelineLoad}
+          onOpenChat={() => onSelectTab('chat')}
+        />
+      )}
+      {isComplete && tab === 'eligibility' && (
+        <EligibilityTab eligibility={record.referral.eligibility} />
+      )}
+      {isComplete && tab === 'flags' && <FlagsTab record={record} />}
+      {isComplete && tab === 'emails' && (
+        <EmailsTab record={record} emailsLoad={emailsLoad} />
+      )}
+      {!isComplete && <RecordPlaceholder recordLoad={recordLoad} />}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  DividedList,
+  Pill,
+  ProgressBar,
+  SectionCard,
+} from '../../../components/common';
+import { ChecklistItemSheet } from './ChecklistItemSheet';
+import { ChecklistRow } from './ChecklistRow';
+
+export function ChecklistCard({ record: { referral, checklist }, onOpenChat }) {
+  const [selectedItem, setSelectedItem] = useState(null);
+  const { items, completedCount, totalCount } = checklist;
+  const missingItems = items.filter(item => item.state === 'missing');
+  const isComplete = missingItems.length === 0;
+  const tone = isComplete ? 'success' : 'primary';
+
+  return (
+    <SectionCard
+      title="Admission checklist"
+      icon="clipboard-check-outline"
+      trailing={
+        <Pill label={`${completedCount} of ${totalCount}`} tone={tone} />
+      }
+    >
+      <ProgressBar
+        label="Checklist progress"
+        progress={isComplete ? 1 : completedCount / totalCount}
+        tone={tone}
+      />
+      <View>
+        <DividedList>
+          {items.map(item => (
+            <ChecklistRow
+              key={item.key}
+              item={item}
+              onPress={() => setSelectedItem(item)}
+            />
+          ))}
+        </DividedList>
+      </View>
+      <ChecklistItemSheet
+        referralId={referral.id}
+        item={selectedItem}
+        onClose={() => setSelectedItem(null)}
+      />
+    </SectionCard>
+  );
+}

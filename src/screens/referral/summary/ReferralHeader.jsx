@@ -1,0 +1,32 @@
+import { IconButton, StackHeader } from '../../../components/common';
+import { REFERRAL_STATUSES } from '../../../constants/labels';
+import { formatPatientName } from '../../../utils/formatName';
+
+/** While the summary card is collapsed, the header carries its name, status and action. */
+export function ReferralHeader({
+  referral,
+  isCollapsed,
+  onBack,
+  onChangeStatus,
+}) {
+  if (!isCollapsed) {
+    return <StackHeader title="Referral" onBack={onBack} />;
+  }
+  return (
+    <StackHeader
+      title={formatPatientName(referral)}
+      subtitle={`${referral.externalId} · ${REFERRAL_STATUSES[referral.status].label}`}
+      onBack={onBack}
+      actions={
+        referral.allowedStatuses.length > 0 && (
+          <IconButton
+            icon="swap-horizontal"
+            label="Change status"
+            variant="tinted"
+            onPress={onChangeStatus}
+          />
+        )
+      }
+    />
+  );
+}
