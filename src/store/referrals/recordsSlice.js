@@ -118,11 +118,12 @@ export const selectRecord = (state, referralId) =>
 export const selectReferral = (state, referralId) =>
   selectRecord(state, referralId)?.referral;
 
-/** Every referral in memory, in no particular order. */
-export const selectAllReferrals = createSelector(
+/** Every record in memory, in no particular order. */
+export const selectAllRecords = createSelector(
   [state => state.records],
-  ({ _persist, ...buckets }) =>
-    Object.values(buckets).flatMap(bucket =>
-      Object.values(bucket).map(record => record.referral),
-    ),
+  ({ _persist, ...buckets }) => Object.values(buckets).flatMap(Object.values),
+);
+
+export const selectAllReferrals = createSelector([selectAllRecords], records =>
+  records.map(record => record.referral),
 );

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { getErrorMessage } from '../../constants/errorMessages';
+import { selectIsOnline } from '../../store/appStatusSlice';
+import { selectLastSyncedAt } from '../../store/session/sessionSlice';
+import { spacing } from '../../theme';
+import { LoadErrorState } from '../app/LoadErrorState';
+import { Banner, Button, EmptyState, ListSkeleton } from '../common';
+import { ReferralActionsSheet } from './ReferralActionsSheet';
+import { ReferralRow } from './ReferralRow';
+import { useHeldWhileTouched } from './useHeldWhileTouched';
+import { useReferralSearch } from './useReferralSearch';
+
+// A new referral scrolls into view only for someone who is at the top of the list.
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 24 };
+
+const getRowKey = referralId => referralId;
+
+/** The swipeable results of `search`, which must be memoized. `emptyState` holds EmptyState's props. */
+export function ReferralList({ search, emptyState }) {
+  const navigation = useNavigation();
+  const isOnline = useSelector(selectIsOnline);
+  const hasCache = useSelector(state => selectLastSyncedAt(state) !== null);
+  const results = useReferralSearch(search);
+  const [ids, onTouchChange] = useHeldWhileTouched(results.ids);
+  const [menuReferral, setMenuReferral] = useState(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search]);
+
+  const openReferral = useCallback(
+    referralId => navigation.navigate('ReferralDetail', { referralId }),
+    [navigation],
+  );
+  const renderRow = useCallback(
+    ({ item: referralId }) => (
+      <ReferralRow
+        referralId={referralId}
+        onOpen={openReferral}
+        onOpenMenu={setMenuReferral}
+        onTouchChange={onTouchChange}
+      />
+    ),
+    [openReferral, onTouchChange],
+  );
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await results.reload();
+    setIsRefreshing(false);
+  }
+
+  function renderEmptyList() {
+    if (results.isLoading) {
+      return <ListSkeleton hasAvatar label="Loading referrals" />;
+    }
+    if (isOnline ? results.error : !hasCache) {
+      return <LoadErrorState error={results.error} onRetry={results.reload} />;
+    }
+    return <EmptyState {...emptyState} />;
+  }
+
+  function renderFooter() {
+    if (!results.hasNextPage) {
+      return null;
+    }
+    return results.nextPageError ? (
+      <Button
+        label="Couldn't load more. Retry"
+        icon="refresh"
+        variant="tinted"
+        onPress={results.loadNextPage}
+      />
+    ) : (
+      <ListSkeleton hasAvatar rowCount={1} label="Loading more referrals" />
+    );
+  }
+
+  return (
+    <>
+      {isOnline && results.error && ids.length > 0 && (
+        <Banner
+          severity="error"
+          title="This list may be out of date"
+          message={getErrorMessage(results.error)}
+          action={{ label: 'Retry', onPress: results.reload }}
+          style={styles.banner}
+        />
+      )}
+      <FlashList
+        ref={listRef}
+        testID="referral-list"
+        data={ids}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={renderFooter()}
+        onEndReached={results.loadNextPage}
+        onEndReachedThreshold={2}
+        refreshing={isRefreshing}
+        onRefresh={refreshList}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+      <ReferralActionsSheet
+        referral={menuReferral}
+        onClose={() => setMenuReferral(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});
