@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ReferralDetailScreen } from '../screens/referral/ReferralDetailScreen';
+import { SavedViewsScreen } from '../screens/search/SavedViewsScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -11,6 +13,8 @@ export function MainNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="ReferralDetail" component={ReferralDetailScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
     </Stack.Navigator>
   );
 }

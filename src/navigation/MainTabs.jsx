@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { Icon, TabBar } from '../components/common';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const Tabs = createBottomTabNavigator();
@@ -24,6 +25,11 @@ export function MainTabs() {
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
     >
+      <Tabs.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{ tabBarIcon: createIconRenderer('inbox') }}
+      />
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}

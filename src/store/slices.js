@@ -9,6 +9,8 @@ import {
 import { recentReferralsReducer } from './referrals/recentReferralsSlice';
 import { recordsReducer, selectCachedRecords } from './referrals/recordsSlice';
 import { timelinesReducer } from './referrals/timelinesSlice';
+import { activeViewReducer } from './search/activeViewSlice';
+import { savedViewsReducer } from './search/savedViewsSlice';
 import { sessionReducer } from './session/sessionSlice';
 
 /**
@@ -41,6 +43,12 @@ export const SLICES = {
     lifetime: 'session',
     persist: { version: 1, throttle: 25, selectStored: selectCachedRecords },
   },
+  savedViews: {
+    reducer: savedViewsReducer,
+    lifetime: 'session',
+    persist: { version: 1 },
+  },
+  activeView: { reducer: activeViewReducer, lifetime: 'session' },
   recentReferrals: {
     reducer: recentReferralsReducer,
     lifetime: 'session',

@@ -116,9 +116,17 @@ export function SwipeableRow({
   return (
     <View style={style}>
       {rightSwipeAction && (
-        <ActionBackground action={rightSwipeAction} direction={1} offset={offset} />
+        <ActionBackground
+          action={rightSwipeAction}
+          direction={1}
+          offset={offset}
+        />
       )}
-      <ActionBackground action={leftSwipeAction} direction={-1} offset={offset} />
+      <ActionBackground
+        action={leftSwipeAction}
+        direction={-1}
+        offset={offset}
+      />
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={contentStyle}>
           {renderContent(handlePress)}

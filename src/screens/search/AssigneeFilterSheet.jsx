@@ -19,7 +19,11 @@ export function AssigneeFilterSheet({ assigneeId, onChange, ...sheetProps }) {
   const isTeammateChosen = teammates.some(({ id }) => id === assigneeId);
 
   return (
-    <FilterSheet title="Assignee" onReset={() => onChange(null)} {...sheetProps}>
+    <FilterSheet
+      title="Assignee"
+      onReset={() => onChange(null)}
+      {...sheetProps}
+    >
       <OptionRow
         icon="account-check-outline"
         label="Assigned to me"

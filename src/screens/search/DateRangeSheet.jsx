@@ -12,7 +12,15 @@ const PRESETS = [
   { label: 'Last 30 days', dayCount: 30 },
 ];
 
-function DateRow({ label, icon, value, isOpen, onToggle, onChange, ...limits }) {
+function DateRow({
+  label,
+  icon,
+  value,
+  isOpen,
+  onToggle,
+  onChange,
+  ...limits
+}) {
   const { DatePicker } = useDevice();
 
   function chooseDate(date) {

@@ -63,7 +63,11 @@ export function FilterBar({ filters, sort, onFiltersChange, onSortChange }) {
           />
         )}
         {renderMenuChip('status', 'Status', descriptions.statuses)}
-        {renderMenuChip('serviceLine', 'Service line', descriptions.serviceLine)}
+        {renderMenuChip(
+          'serviceLine',
+          'Service line',
+          descriptions.serviceLine,
+        )}
         <FilterChip
           role="checkbox"
           icon="flag-outline"

@@ -93,11 +93,20 @@ export function SearchScreen({ navigation, route }) {
         onSortChange={setSort}
       />
       <View style={styles.toolbar}>
-        <Text variant="caption" color={colors.textSecondary} style={styles.hint}>
+        <Text
+          variant="caption"
+          color={colors.textSecondary}
+          style={styles.hint}
+        >
           {getHint({ text, search, isOnline })}
         </Text>
         {!isEmpty && (
-          <Button isCompact variant="text" label="Clear" onPress={clearSearch} />
+          <Button
+            isCompact
+            variant="text"
+            label="Clear"
+            onPress={clearSearch}
+          />
         )}
         <Button
           isCompact

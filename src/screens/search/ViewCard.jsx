@@ -28,7 +28,11 @@ export function ViewCard({
             </Text>
             {isDefault && <Pill label="Default" icon="star" tone="primary" />}
           </View>
-          <Text variant="caption" color={colors.textSecondary} numberOfLines={2}>
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            numberOfLines={2}
+          >
             {summary}
           </Text>
         </View>

@@ -39,7 +39,9 @@ const { viewSaved, viewDeleted } = savedViewsSlice.actions;
 export const fetchSavedViews =
   options =>
   async (dispatch, _getState, { client }) => {
-    dispatch(viewsReceived(await savedViewsApi.listSavedViews(client, options)));
+    dispatch(
+      viewsReceived(await savedViewsApi.listSavedViews(client, options)),
+    );
   };
 
 export const createView =
