@@ -19,7 +19,7 @@ from porchlight.referrals.models import Referral
 from porchlight.referrals.transitions import LOSS_STATUSES
 
 # The status table has one route to each status, so the current one shows the stages passed.
-STATUSES_THAT_REACHED = {
+STATUSES_THAT_REACHED: dict[ReferralStatus, list[ReferralStatus]] = {
     ReferralStatus.NEW: list(ReferralStatus),
     ReferralStatus.IN_REVIEW: [status for status in ReferralStatus if status != ReferralStatus.NEW],
     ReferralStatus.ACCEPTED: [
