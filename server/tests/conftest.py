@@ -8,6 +8,7 @@ pytest_plugins = [
     "tests.support.chat",
     "tests.support.database",
     "tests.support.factories",
+    "tests.support.referrals",
     "tests.support.servers",
     "tests.support.smtp",
     "tests.support.sockets",
