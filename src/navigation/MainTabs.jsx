@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { Icon, TabBar } from '../components/common';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const Tabs = createBottomTabNavigator();
@@ -29,6 +30,11 @@ export function MainTabs() {
         name="Inbox"
         component={InboxScreen}
         options={{ tabBarIcon: createIconRenderer('inbox') }}
+      />
+      <Tabs.Screen
+        name="Insights"
+        component={InsightsScreen}
+        options={{ tabBarIcon: createIconRenderer('chart-box') }}
       />
       <Tabs.Screen
         name="Settings"
