@@ -9,14 +9,14 @@ import { useChangeStatus } from '../referral';
 export function useAdvanceStatus() {
   const store = useStore();
   const { showToast } = useToast();
-  const { submitStatusChange, isPending } = useChangeStatus();
+  const { requestStatusChange, isPending } = useChangeStatus();
   // The list recycles a row for other referrals, so `isPending` alone could mark the wrong one.
   const [referralId, setReferralId] = useState(null);
 
   function advanceStatus(referral) {
     if (selectIsOnline(store.getState())) {
       setReferralId(referral.id);
-      submitStatusChange(referral, { to: referral.allowedStatuses[0] });
+      requestStatusChange(referral, { to: referral.allowedStatuses[0] });
     } else {
       showToast({
         severity: 'warning',
