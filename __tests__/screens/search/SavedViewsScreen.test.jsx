@@ -1,0 +1,77 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+
+import { SavedViewsScreen } from '../../../src/screens/search/SavedViewsScreen';
+import { selectSavedViews } from '../../../src/store/search/savedViewsSlice';
+import { EMPTY_SEARCH } from '../../../src/utils/search/filters';
+import { createTestRuntime } from '../../support/createTestRuntime';
+import { buildId, buildPage } from '../../support/factories';
+import { renderScreen } from '../../support/renderWithProviders';
+
+const FIRST = {
+  ...EMPTY_SEARCH,
+  id: buildId(),
+  name: 'First',
+  isDefault: true,
+};
+const SECOND = { ...FIRST, id: buildId(), name: 'Second', isDefault: false };
+
+let runtime;
+
+const getViews = () => selectSavedViews(runtime.store.getState());
+const pressButton = async name =>
+  userEvent.press(await screen.findByRole('button', { name }));
+const moveSecondUp = () =>
+  act(async () =>
+    fireEvent(
+      screen.getByRole('button', { name: 'Reorder Second' }),
+      'accessibilityAction',
+      { nativeEvent: { actionName: 'moveUp' } },
+    ),
+  );
+
+beforeEach(async () => {
+  runtime = await createTestRuntime();
+  runtime.server.setResponse('GET /saved-views', buildPage([FIRST, SECOND]));
+  await renderScreen(SavedViewsScreen, runtime);
+});
+
+test('a screen reader can reorder views', async () => {
+  runtime.server.setResponse('PUT /saved-views/order', {});
+
+  await moveSecondUp();
+
+  expect(getViews()).toEqual([SECOND, FIRST]);
+});
+
+test('a reorder that fails is undone', async () => {
+  await moveSecondUp();
+
+  expect(getViews()).toEqual([FIRST, SECOND]);
+});
+
+test('a new default replaces the old one', async () => {
+  runtime.server.setResponse(`PATCH /saved-views/${SECOND.id}`, {
+    ...SECOND,
+    isDefault: true,
+  });
+
+  await pressButton('Options for Second');
+  await pressButton(/Set as default/);
+
+  expect(getViews().map(view => view.isDefault)).toEqual([false, true]);
+});
+
+test('Cancel keeps a view that was about to be deleted', async () => {
+  runtime.server.setResponse(`DELETE /saved-views/${SECOND.id}`, '');
+
+  await pressButton('Options for Second');
+  await pressButton('Delete');
+  await pressButton('Cancel');
+
+  expect(getViews()).toHaveLength(2);
+});
