@@ -1,23 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { readBlob } from './files';
-
-async function openPdfDocument(fileName, password) {
-  const pdfjs = await import('pdfjs-dist');
-  const worker = await import('pdfjs-dist/build/pdf.worker.min.mjs?url');
-  pdfjs.GlobalWorkerOptions.workerSrc = worker.default;
-  const data = await (await readBlob(fileName)).arrayBuffer();
-  // The JPEG 2000 decoder and the standard fonts are files of the package.
-  const packageUrl = new URL(
-    '..',
-    new URL(worker.default, window.location.href),
-  );
-  return pdfjs.getDocument({
-    data,
-    password,
-    wasmUrl: `${packageUrl}wasm/`,
-    standardFontDataUrl: `${packageUrl}standard_fonts/`,
-  }).promise;
-}
+import { openPdfDocument } from './openPdfDocument';
 
 /** Returns the pdf.js document, or null while it loads and after an error. */
 export function usePdfDocument({ fileName, password, onLoad, onError }) {
