@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { clearSignInLimits } from '../stack/clearSignInLimits.mjs';
 import { connectChatSocket } from './connectChatSocket.mjs';
+import { createDocumentForm } from './createDocumentForm.mjs';
 import { createHttpClient } from './createHttpClient.mjs';
 import { createMailboxClient } from './createMailboxClient.mjs';
 
@@ -41,13 +41,8 @@ export async function connectStaffClient(backend, { email }) {
       });
     },
     addFlag: ({ id }, flag) => http.post(`/referrals/${id}/flags`, flag),
-    addDocument: ({ id }, { name, type, content }) =>
-      http.postForm(`/referrals/${id}/documents`, {
-        clientId: randomUUID(),
-        name,
-        type,
-        file: new File([content], name),
-      }),
+    addDocument: ({ id }, document) =>
+      http.post(`/referrals/${id}/documents`, createDocumentForm(document)),
     async sendMessage({ id }, text, { replyTo, mentions = [] } = {}) {
       socketPromise ??= connectChatSocket({ apiUrl, token });
       return (await socketPromise).sendMessage({

@@ -9,12 +9,13 @@ export function createHttpClient({ baseUrl, token }) {
   });
   client.interceptors.response.use(
     response => response.data,
-    ({ config, response, message }) => {
-      const detail = response
-        ? `${response.status} ${JSON.stringify(response.data)}`
-        : message;
+    error => {
+      if (!error.response) {
+        throw error;
+      }
+      const { config, status, data } = error.response;
       throw new Error(
-        `${config.method.toUpperCase()} ${config.url}: ${detail}`,
+        `${config.method.toUpperCase()} ${config.url}: ${status} ${JSON.stringify(data)}`,
       );
     },
   );

@@ -1,4 +1,5 @@
 import { runPythonModule } from '../stack/python.mjs';
+import { createDocumentForm } from './createDocumentForm.mjs';
 import { createHttpClient } from './createHttpClient.mjs';
 
 /** Creates an agency with the operator's command and returns `{agencyId, apiKey}`. */
@@ -34,11 +35,11 @@ export function createPlatformClient({ apiUrl, apiKey }) {
     getReferral: ({ externalId }) => http.get(`/referrals/${externalId}`),
     putEligibility: ({ externalId }, eligibility) =>
       http.put(`/referrals/${externalId}/eligibility`, eligibility),
-    addDocument: ({ externalId }, { name, type, content }) =>
-      http.postForm(`/referrals/${externalId}/documents`, {
-        type,
-        file: new File([content], name),
-      }),
+    addDocument: ({ externalId }, document) =>
+      http.post(
+        `/referrals/${externalId}/documents`,
+        createDocumentForm(document),
+      ),
     addEmail: ({ externalId }, { direction, rawMessage }) =>
       http.post(`/referrals/${externalId}/emails`, rawMessage, {
         params: { direction },

@@ -1,4 +1,4 @@
-import { parseArgs } from 'node:util';
+import { parseArgs, stripVTControlCharacters } from 'node:util';
 import { TEST_LOGINS } from '../seed/agencies.mjs';
 import { isSeeded, seedDatabase } from '../seed/seedDatabase.mjs';
 import {
@@ -19,7 +19,8 @@ const PHONE_FACING_HOST =
   process.env.DEV_LAN === 'true' ? '0.0.0.0' : LOOPBACK_HOST;
 
 /** Omits routine server logs and Metro's logo, which would push the sign-in codes off the screen. */
-function printOutput(name, line) {
+function printOutput(name, rawLine) {
+  const line = stripVTControlCharacters(rawLine).trimEnd();
   if (/\w/.test(line) && !line.includes('"level": "info"')) {
     console.log(`[${name}] ${line}`);
   }

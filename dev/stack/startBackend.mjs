@@ -71,6 +71,7 @@ export async function startBackend({
       `--host=${apiHost}`,
       `--port=${port}`,
       '--no-access-log',
+      '--ws-max-size=262144',
       '--timeout-graceful-shutdown=2',
       ...extraUvicornArgs,
     ],
