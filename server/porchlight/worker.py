@@ -16,12 +16,14 @@ from porchlight.database import (
     create_session_factory,
     open_transaction,
 )
+from porchlight.documents.transactions import delete_abandoned_files
 from porchlight.jobs.escalations import close_obsolete_escalations, send_next_escalation
 from porchlight.jobs.unread_emails import send_next_unread_email
 from porchlight.settings import Settings
 
 POLL_INTERVAL_SECONDS = 5
-CLEANUP_INTERVAL_SECONDS = 60
+RECORD_CLEANUP_INTERVAL_SECONDS = 60
+FILE_CLEANUP_INTERVAL_SECONDS = 3600
 
 # Does one unit of work, and returns whether more may be due.
 Job = Callable[[SessionFactory, Settings], Awaitable[bool]]
@@ -36,10 +38,17 @@ async def clean_up_records(session_factory: SessionFactory, _settings: Settings)
     return False
 
 
+async def clean_up_files(session_factory: SessionFactory, settings: Settings) -> bool:
+    async with open_transaction(session_factory) as db:
+        await delete_abandoned_files(db, media_directory=settings.media_directory)
+    return False
+
+
 JOB_INTERVALS_SECONDS: dict[Job, int] = {
     send_next_unread_email: POLL_INTERVAL_SECONDS,
     send_next_escalation: POLL_INTERVAL_SECONDS,
-    clean_up_records: CLEANUP_INTERVAL_SECONDS,
+    clean_up_records: RECORD_CLEANUP_INTERVAL_SECONDS,
+    clean_up_files: FILE_CLEANUP_INTERVAL_SECONDS,
 }
 
 

@@ -36,7 +36,7 @@ async def send_next_escalation(session_factory: SessionFactory, settings: Settin
                 Escalation.closed_at.is_(None),
                 or_(Escalation.retry_at.is_(None), Escalation.retry_at <= now),
                 IS_UNTAKEN,
-                OVERDUE_AT <= now,  # noqa: SIM300
+                now >= OVERDUE_AT,
                 Branch.escalation_email.is_not(None),
             )
             .order_by(Escalation.retry_at.nulls_first(), Escalation.created_at)

@@ -13,6 +13,7 @@ from porchlight.agencies.models import User
 from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
 from porchlight.messages.models import Message, ReadPosition
+from porchlight.messages.queries import ADVANCE_READ_POSITION, SELECT_MESSAGES
 from porchlight.messages.schemas import MessagePageParams, ReadPositionResponse
 from porchlight.notifications.models import Notification
 from porchlight.notifications.service import count_unread_notifications, mark_notifications_read
@@ -24,22 +25,6 @@ from porchlight.schemas import NonNegativeInteger
 # The `since` and `before` of the next page.
 Bounds = tuple[NonNegativeInteger | None, NonNegativeInteger | None]
 MESSAGE_CURSOR: TypeAdapter[Bounds] = TypeAdapter(Bounds)
-
-SELECT_MESSAGES = select(Message).options(joinedload(Message.reply_to))
-
-UPSERT_READ_POSITION = (
-    insert(ReadPosition)
-    .values(last_read_sequence=bindparam("sequence"))
-    .on_conflict_do_update(
-        index_elements=[ReadPosition.user_id, ReadPosition.referral_id],
-        set_={
-            "last_read_sequence": func.greatest(
-                ReadPosition.last_read_sequence, bindparam("sequence")
-            )
-        },
-    )
-    .returning(ReadPosition.last_read_sequence)
-)
 
 
 async def list_messages(
@@ -81,9 +66,16 @@ async def mark_thread_read(
 ) -> ReadPositionResponse:
     """Mark the messages up to `sequence` read, with their reply and mention notifications."""
     referral = await get_visible_referral(db, user=user, referral_id=referral_id)
-    last_read_sequence = await advance_read_position(
-        db, user=user, referral=referral, sequence=sequence
+    connection = await db.connection()
+    result = await connection.execute(
+        ADVANCE_READ_POSITION,
+        {
+            "reader_id": user.id,
+            "thread_id": referral.id,
+            "new_sequence": min(sequence, referral.last_message_sequence),
+        },
     )
+    last_read_sequence = result.scalar_one()
     await mark_notifications_read(
         db,
         Notification.referral_id == referral.id,
@@ -96,19 +88,3 @@ async def mark_thread_read(
         unread_count=max(0, referral.last_message_sequence - last_read_sequence),
         unread_notification_count=await count_unread_notifications(db, user=user),
     )
-
-
-async def advance_read_position(
-    db: AsyncSession, *, user: User, referral: Referral, sequence: int
-) -> int:
-    """Return the position after moving it toward `sequence`: never back, nor past the thread."""
-    connection = await db.connection()
-    result = await connection.execute(
-        UPSERT_READ_POSITION,
-        {
-            "user_id": user.id,
-            "referral_id": referral.id,
-            "sequence": min(sequence, referral.last_message_sequence),
-        },
-    )
-    return result.scalar_one()

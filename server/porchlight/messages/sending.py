@@ -1,7 +1,7 @@
 """Adds a message to a referral's thread."""
 
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -11,7 +11,8 @@ from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
 from porchlight.messages.errors import InvalidMentionError, InvalidReplyError
 from porchlight.messages.models import Message
-from porchlight.messages.reading import SELECT_MESSAGES, advance_read_position
+from porchlight.clock import get_current_time
+from porchlight.messages.queries import APPEND_MESSAGE, SELECT_ID_BY_CLIENT_ID, SELECT_MESSAGES
 from porchlight.messages.schemas import MessageRequest
 from porchlight.notifications.triggers import notify_message
 from porchlight.rate_limits import RateLimit, consume_rate_limit
@@ -20,12 +21,6 @@ from porchlight.referrals.access import get_visible_referral
 from porchlight.referrals.viewers import list_viewer_ids
 
 MESSAGE_RATE_LIMIT = RateLimit("messages", 120, timedelta(minutes=1))
-
-SELECT_BY_CLIENT_ID = SELECT_MESSAGES.where(
-    Message.referral_id == bindparam("referral_id"),
-    Message.author_id == bindparam("author_id"),
-    Message.client_id == bindparam("client_id"),
-)
 
 
 async def send_message(
@@ -39,10 +34,7 @@ async def send_message(
     referral = await get_visible_referral(
         db, user=user, referral_id=request.referral_id, for_update=True
     )
-    stored_message = await db.scalar(
-        SELECT_BY_CLIENT_ID,
-        {"referral_id": referral.id, "author_id": user.id, "client_id": request.client_id},
-    )
+    stored_message = await find_stored_message(db, author_id=user.id, request=request)
     if stored_message is not None:
         return stored_message
 
@@ -53,20 +45,19 @@ async def send_message(
     if not set(mentions).issubset(viewer_ids):
         raise InvalidMentionError
 
-    referral.last_message_sequence += 1
     message = Message(
+        id=uuid4(),
         referral_id=referral.id,
         client_id=request.client_id,
-        sequence=referral.last_message_sequence,
+        sequence=referral.last_message_sequence + 1,
         author_id=user.id,
         text=request.text,
+        reply_to_id=request.reply_to_id,
         reply_to=reply_to,
         mentions=mentions,
+        created_at=get_current_time(),
     )
-    db.add(message)
-    await db.flush()
-
-    await advance_read_position(db, user=user, referral=referral, sequence=message.sequence)
+    await append_message(db, message)
     await record_audit_event(
         db,
         action=AuditAction.MESSAGE_SENT,
@@ -81,6 +72,39 @@ async def send_message(
     )
     await notify_message(db, message=message, viewer_ids=viewer_ids)
     return message
+
+
+async def find_stored_message(
+    db: AsyncSession, *, author_id: UUID, request: MessageRequest
+) -> Message | None:
+    """Return the message that an earlier copy of `request` stored, if any."""
+    connection = await db.connection()
+    message_id = await connection.scalar(
+        SELECT_ID_BY_CLIENT_ID,
+        {
+            "referral_id": request.referral_id,
+            "author_id": author_id,
+            "client_id": request.client_id,
+        },
+    )
+    if message_id is None:
+        return None
+    return await db.scalar(SELECT_MESSAGES.where(Message.id == message_id))
+
+
+async def append_message(db: AsyncSession, message: Message) -> None:
+    """Insert `message` as the last of its thread, and as read by its author."""
+    columns = {column.key: getattr(message, column.key) for column in Message.__table__.columns}
+    connection = await db.connection()
+    await connection.execute(
+        APPEND_MESSAGE,
+        {
+            **columns,
+            "thread_id": message.referral_id,
+            "reader_id": message.author_id,
+            "new_sequence": message.sequence,
+        },
+    )
 
 
 async def get_reply_target(db: AsyncSession, request: MessageRequest) -> Message | None:

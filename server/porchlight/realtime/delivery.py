@@ -11,7 +11,7 @@ from sqlalchemy import any_, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.messages.models import Message
-from porchlight.messages.reading import SELECT_MESSAGES
+from porchlight.messages.queries import SELECT_MESSAGES_BY_ID
 from porchlight.messages.schemas import MessageResponse
 from porchlight.notifications.push import build_push_payload
 from porchlight.notifications.schemas import NotificationEvent
@@ -34,8 +34,6 @@ from porchlight.realtime.schemas import (
     ResyncFrame,
 )
 from porchlight.schemas import Schema
-
-SELECT_MESSAGES_BY_ID = SELECT_MESSAGES.where(Message.id == any_(bindparam("message_ids")))
 
 
 def broadcast_frame(connections: Iterable[Connection], frame: Schema) -> None:
@@ -90,18 +88,21 @@ async def deliver_referral_changes(
 async def deliver_messages(
     db: AsyncSession, registry: ConnectionRegistry, events: Sequence[MessageCreated]
 ) -> None:
-    if not events:
-        return
-    message_ids = [event.message_id for event in events]
-    rows = await db.scalars(SELECT_MESSAGES_BY_ID, {"message_ids": message_ids})
-    messages = {message.id: MessageResponse.model_validate(message) for message in rows}
     viewers = await recipients.list_viewer_sessions(db, {event.referral_id for event in events})
-    for event in events:
-        connections = registry.list_by_sessions(viewers.get(event.referral_id, ()))
-        broadcast_frame(
-            (connection for connection in connections if connection.id != event.connection_id),
-            NewMessageFrame(message=messages[event.message_id]),
-        )
+    connections_by_message = {
+        event.message_id: [
+            connection
+            for connection in registry.list_by_sessions(viewers.get(event.referral_id, ()))
+            if connection.id != event.connection_id
+        ]
+        for event in events
+    }
+    if not any(connections_by_message.values()):
+        return
+    parameters = {"message_ids": list(connections_by_message)}
+    for message in await db.scalars(SELECT_MESSAGES_BY_ID, parameters):
+        frame = NewMessageFrame(message=MessageResponse.model_validate(message))
+        broadcast_frame(connections_by_message[message.id], frame)
 
 
 async def deliver_notifications(

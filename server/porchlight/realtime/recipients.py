@@ -45,7 +45,7 @@ SELECT_NOTIFICATION_SESSIONS = (
 )
 
 SELECT_VALID_SESSIONS = (
-    select(UserSession.id)
+    select(func.array_agg(UserSession.id))
     .join(User, IS_VALID_SESSION)
     .where(UserSession.id == any_(bindparam("session_ids")))
 )
@@ -58,7 +58,7 @@ async def list_viewer_sessions(
     if not referral_ids:
         return {}
     result = await db.execute(SELECT_VIEWER_SESSIONS, {"referral_ids": list(referral_ids)})
-    return {referral_id: session_ids for referral_id, session_ids in result}  # noqa: C416
+    return dict(result.all())
 
 
 async def list_notification_sessions(
@@ -78,4 +78,4 @@ async def list_valid_sessions(
     statement = SELECT_VALID_SESSIONS
     if branch_id is not None:
         statement = statement.where(any_(User.branch_ids) == branch_id)
-    return set(await db.scalars(statement, {"session_ids": session_ids}))
+    return set(await db.scalar(statement, {"session_ids": session_ids}) or ())

@@ -219,3 +219,19 @@ async def test_query_count_does_not_depend_on_the_number_of_sockets(
             await deliver_events(app_db, registry, events)
 
     assert len(statements) == 4
+
+
+async def test_referral_from_the_platform_notifies_the_socket(socket, platform_client, branch):
+    body = {
+        "branchCode": branch.code,
+        "serviceLine": "hospice",
+        "patientFirst": "Margaret",
+        "patientLast": "Okafor",
+        "dob": "1941-03-09",
+        "sourceFacility": "Lakeside General",
+    }
+
+    response = await platform_client.put("/platform/referrals/R-1", json=body)
+
+    frame = await socket.receive("notification.new")
+    assert frame["push"]["referralId"] == response.json()["id"]

@@ -95,3 +95,8 @@ async def test_cleanup_deletes_expired_sessions(
     await worker.clean_up_records(session_factory, settings)
 
     assert len(await fetch_all(select(UserSession))) == expected_count
+
+
+@pytest.mark.parametrize("job", worker.JOB_INTERVALS_SECONDS)
+async def test_job_reports_no_work_on_an_empty_database(session_factory, settings, job):
+    assert await job(session_factory, settings) is False
