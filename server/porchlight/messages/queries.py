@@ -9,7 +9,9 @@ from porchlight.referrals.models import Referral
 
 SELECT_MESSAGES = select(Message).options(joinedload(Message.reply_to))
 
-SELECT_MESSAGES_BY_ID = SELECT_MESSAGES.where(Message.id == any_(bindparam("message_ids"))).order_by(Message.sequence)
+SELECT_MESSAGES_BY_ID = SELECT_MESSAGES.where(
+    Message.id == any_(bindparam("message_ids"))
+).order_by(Message.sequence)
 
 SELECT_ID_BY_CLIENT_ID = select(Message.id).where(
     Message.referral_id == bindparam("referral_id"),
@@ -17,12 +19,12 @@ SELECT_ID_BY_CLIENT_ID = select(Message.id).where(
     Message.client_id == bindparam("client_id"),
 )
 
-# Moves the read position of `reader_id` in `thread_id` to `new_sequence`, but never back.
+# A read position never moves back.
 ADVANCE_READ_POSITION = (
     insert(ReadPosition)
     .values(
-        user_id=bindparam("reader_id"),
-        referral_id=bindparam("thread_id"),
+        user_id=bindparam("new_user_id"),
+        referral_id=bindparam("new_referral_id"),
         last_read_sequence=bindparam("new_sequence"),
     )
     .on_conflict_do_update(
@@ -36,11 +38,16 @@ ADVANCE_READ_POSITION = (
     .returning(ReadPosition.last_read_sequence)
 )
 
-ADVANCE_THREAD = (
+UPDATE_LAST_SEQUENCE = (
     update(Referral)
-    .where(Referral.id == bindparam("thread_id"))
+    .where(Referral.id == bindparam("new_referral_id"))
     .values(last_message_sequence=bindparam("new_sequence"))
 )
 
-# Three writes in one round trip, since the referral's row lock is held meanwhile.
-APPEND_MESSAGE = insert(Message).add_cte(ADVANCE_THREAD.cte(), ADVANCE_READ_POSITION.cte())
+# Three writes in one round trip, since the referral's row lock is held meanwhile. The parameters
+# have a prefix because SQLAlchemy adds any that is named after a column to the UPDATE's SET clause.
+APPEND_MESSAGE = (
+    insert(Message)
+    .values({column: bindparam(f"new_{column.key}") for column in Message.__table__.columns})
+    .add_cte(UPDATE_LAST_SEQUENCE.cte(), ADVANCE_READ_POSITION.cte())
+)

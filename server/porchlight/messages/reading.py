@@ -4,22 +4,18 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import bindparam, func, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from porchlight.agencies.models import User
 from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
-from porchlight.messages.models import Message, ReadPosition
+from porchlight.messages.models import Message
 from porchlight.messages.queries import ADVANCE_READ_POSITION, SELECT_MESSAGES
 from porchlight.messages.schemas import MessagePageParams, ReadPositionResponse
 from porchlight.notifications.models import Notification
 from porchlight.notifications.service import count_unread_notifications, mark_notifications_read
 from porchlight.pagination import decode_cursor, split_page
 from porchlight.referrals.access import get_visible_referral
-from porchlight.referrals.models import Referral
 from porchlight.schemas import NonNegativeInteger
 
 # The `since` and `before` of the next page.
@@ -70,8 +66,8 @@ async def mark_thread_read(
     result = await connection.execute(
         ADVANCE_READ_POSITION,
         {
-            "reader_id": user.id,
-            "thread_id": referral.id,
+            "new_user_id": user.id,
+            "new_referral_id": referral.id,
             "new_sequence": min(sequence, referral.last_message_sequence),
         },
     )

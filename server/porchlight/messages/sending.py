@@ -3,15 +3,15 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.agencies.models import User
 from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
+from porchlight.clock import get_current_time
 from porchlight.messages.errors import InvalidMentionError, InvalidReplyError
 from porchlight.messages.models import Message
-from porchlight.clock import get_current_time
 from porchlight.messages.queries import APPEND_MESSAGE, SELECT_ID_BY_CLIENT_ID, SELECT_MESSAGES
 from porchlight.messages.schemas import MessageRequest
 from porchlight.notifications.triggers import notify_message
@@ -94,17 +94,11 @@ async def find_stored_message(
 
 async def append_message(db: AsyncSession, message: Message) -> None:
     """Insert `message` as the last of its thread, and as read by its author."""
-    columns = {column.key: getattr(message, column.key) for column in Message.__table__.columns}
+    parameters = {
+        f"new_{column.key}": getattr(message, column.key) for column in Message.__table__.columns
+    }
     connection = await db.connection()
-    await connection.execute(
-        APPEND_MESSAGE,
-        {
-            **columns,
-            "thread_id": message.referral_id,
-            "reader_id": message.author_id,
-            "new_sequence": message.sequence,
-        },
-    )
+    await connection.execute(APPEND_MESSAGE, {**parameters, "new_user_id": message.author_id})
 
 
 async def get_reply_target(db: AsyncSession, request: MessageRequest) -> Message | None:

@@ -7,10 +7,8 @@ event in a batch, not on the number of sockets.
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from porchlight.messages.models import Message
 from porchlight.messages.queries import SELECT_MESSAGES_BY_ID
 from porchlight.messages.schemas import MessageResponse
 from porchlight.notifications.push import build_push_payload

@@ -9,7 +9,7 @@ from fastapi import WebSocket
 from porchlight.auth.errors import AccessEndedError, SessionExpiredError
 from porchlight.auth.sessions import authenticate_token, record_activity
 from porchlight.database import DatabaseUnavailableError, open_transaction
-from porchlight.errors import ApiError
+from porchlight.errors import ApiError, InvalidFieldsError
 from porchlight.messages.schemas import MessageResponse
 from porchlight.messages.sending import send_message
 from porchlight.realtime.connection import Connection
@@ -29,23 +29,39 @@ logger = structlog.get_logger()
 async def answer_frames(websocket: WebSocket, *, connection: Connection, token: str) -> NoReturn:
     """Answer frames in order. Raises when the client disconnects or its session has ended."""
     while True:
-        data: dict[str, Any] = {}
         try:
             data = await receive_object(websocket)
-            frame = parse_client_frame(data)
-            if isinstance(frame, SendMessageFrame):
-                await acknowledge_message(websocket, frame, connection=connection, token=token)
-            elif frame.type == "ping":
-                connection.send(PONG)
-        except (AccessEndedError, SessionExpiredError):
-            raise
-        except ApiError as error:
-            if isinstance(error, DatabaseUnavailableError):
-                logger.exception("dependency_unavailable", code=error.code)
-            body = {**error.build_body(), "clientId": get_client_id(data)}
-            connection.send(ErrorFrame.model_validate(body).model_dump_json())
+        except InvalidFieldsError as error:
+            send_error(connection, error, client_id=None)
+        else:
+            await answer_frame(websocket, data, connection=connection, token=token)
         # Receiving a buffered frame does not yield, so a burst would starve the other tasks.
         await asyncio.sleep(0)
+
+
+async def answer_frame(
+    websocket: WebSocket, data: dict[str, Any], *, connection: Connection, token: str
+) -> None:
+    try:
+        frame = parse_client_frame(data)
+        if isinstance(frame, SendMessageFrame):
+            await acknowledge_message(websocket, frame, connection=connection, token=token)
+        elif frame.type == "ping":
+            connection.send(PONG)
+    except (AccessEndedError, SessionExpiredError):
+        raise
+    except ApiError as error:
+        if isinstance(error, DatabaseUnavailableError):
+            logger.exception("dependency_unavailable", code=error.code)
+        send_error(connection, error, client_id=get_client_id(data))
+    except Exception:
+        logger.exception("frame_failed")
+        send_error(connection, ApiError(), client_id=get_client_id(data))
+
+
+def send_error(connection: Connection, error: ApiError, *, client_id: str | None) -> None:
+    frame = ErrorFrame.model_validate({**error.build_body(), "clientId": client_id})
+    connection.send(frame.model_dump_json())
 
 
 async def acknowledge_message(

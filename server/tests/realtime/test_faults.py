@@ -3,7 +3,7 @@ from unittest.mock import AsyncMock, Mock
 import pytest
 
 from porchlight.database import DatabaseUnavailableError, create_engine, create_session_factory
-from porchlight.realtime import hub, listener
+from porchlight.realtime import hub, listener, replies
 from porchlight.realtime.connection import MAX_QUEUED_FRAMES
 from porchlight.realtime.delivery import broadcast_frame
 from porchlight.realtime.schemas import ErrorFrame
@@ -62,6 +62,14 @@ async def test_send_during_an_outage_gets_an_error(socket, referral, disconnect_
     error = await socket.request(frame)
 
     assert (error["code"], error["clientId"]) == ("service_unavailable", str(frame["clientId"]))
+
+
+async def test_unexpected_failure_gets_an_error(socket, referral, monkeypatch):
+    monkeypatch.setattr(replies, "send_message", AsyncMock(side_effect=RuntimeError))
+
+    error = await socket.request(build_send_frame(referral))
+
+    assert error["code"] == "internal_error"
 
 
 async def test_auth_during_an_outage_closes_with_1013(
