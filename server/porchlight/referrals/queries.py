@@ -22,8 +22,7 @@ from porchlight.referrals.response_timer import build_response_timer
 from porchlight.referrals.schemas import ReferralDetail, ReferralSummary
 from porchlight.referrals.transitions import ALLOWED_STATUSES
 
-# Subqueries, unlike joins, run only for the rows that remain after LIMIT.
-SELECT_BRANCH = select(Branch).where(Branch.id == Referral.branch_id)
+# A subquery, unlike a join, runs only for the rows that remain after LIMIT.
 LAST_READ_SEQUENCE = (
     select(ReadPosition.last_read_sequence)
     .where(ReadPosition.user_id == bindparam("viewer_id"), ReadPosition.referral_id == Referral.id)
@@ -50,9 +49,9 @@ SELECT_SUMMARIES: Select[*tuple[Any, ...]] = select(
     Referral.updated_at,
     Referral.open_flag_count,
     (Referral.last_message_sequence - func.coalesce(LAST_READ_SEQUENCE, 0)).label("unread_count"),
-    SELECT_BRANCH.with_only_columns(Branch.time_zone).label("time_zone"),
-    SELECT_BRANCH.with_only_columns(Branch.response_target_minutes).label("target_minutes"),
-)
+    Branch.time_zone,
+    Branch.response_target_minutes,
+).join_from(Referral, Branch)
 
 SELECT_DETAILS = SELECT_SUMMARIES.add_columns(
     Referral.agency_id,
@@ -65,7 +64,7 @@ SELECT_DETAILS = SELECT_SUMMARIES.add_columns(
     Referral.source_contact_name,
     Referral.source_contact_phone,
     Referral.channel,
-    SELECT_BRANCH.with_only_columns(Branch.code).label("branch_code"),
+    Branch.code.label("branch_code"),
     Eligibility,
 ).outerjoin_from(Referral, Eligibility)
 
@@ -135,7 +134,7 @@ def build_fields(row: Row[*tuple[Any, ...]], *, now: datetime) -> dict[str, Any]
     )
     if row.status == ReferralStatus.NEW and row.assignee_id is None:
         fields["response_timer"] = build_response_timer(
-            received_at=row.received_at, target_minutes=row.target_minutes, now=now
+            received_at=row.received_at, target_minutes=row.response_target_minutes, now=now
         )
     if has_assessment_deadline(service_line=row.service_line, status=row.status):
         fields["assessment_deadline"] = build_assessment_deadline(
