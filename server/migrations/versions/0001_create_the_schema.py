@@ -194,6 +194,19 @@ def upgrade() -> None:
         "ix_referrals_branch_id_received_at_id", "referrals", ["branch_id", "received_at", "id"]
     )
     op.create_index(
+        "ix_referrals_agency_id_source_facility_received_at_id",
+        "referrals",
+        ["agency_id", "source_facility", "received_at", "id"],
+    )
+    # A branch implies its agency. Unaware of that, the planner expects too few visible referrals
+    # and sorts all of them instead of reading one page from an index.
+    op.execute(
+        "CREATE STATISTICS st_referrals_visibility (dependencies)"
+        " ON agency_id, branch_id, assignee_id FROM referrals"
+    )
+    # A finer histogram tells a rare name, which the trigram index serves, from a common word.
+    op.execute("ALTER TABLE referrals ALTER COLUMN search_text SET STATISTICS 1000")
+    op.create_index(
         "ix_referrals_flagged",
         "referrals",
         ["agency_id", "received_at", "id"],

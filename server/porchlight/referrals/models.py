@@ -31,6 +31,7 @@ class Referral(Base):
         Index(None, "branch_id", "received_at", "id"),
         Index(None, "assignee_id", "received_at", "id"),
         Index(None, "agency_id", "status", "received_at", "id"),
+        Index(None, "agency_id", "source_facility", "received_at", "id"),
         Index(None, "agency_id", "start_date_sort_key", "id"),
         Index(None, "agency_id", "updated_at", "id"),
         Index(None, "agency_id", "patient_match_key"),
