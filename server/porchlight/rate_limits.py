@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from math import ceil
 
-from sqlalchemy import case, update
+from sqlalchemy import bindparam, case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -20,6 +20,22 @@ class RateLimitCounter(Base):
     key: Mapped[str] = mapped_column(primary_key=True)
     request_count: Mapped[int]
     expires_at: Mapped[datetime]
+
+
+IS_EXPIRED = RateLimitCounter.expires_at <= bindparam("now")
+WINDOW_END = bindparam("window_end", type_=RateLimitCounter.expires_at.type)
+INCREMENT_COUNTER = (
+    insert(RateLimitCounter)
+    .values(key=bindparam("counter_key"), request_count=1, expires_at=WINDOW_END)
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.key],
+        set_={
+            "request_count": case((IS_EXPIRED, 1), else_=RateLimitCounter.request_count + 1),
+            "expires_at": case((IS_EXPIRED, WINDOW_END), else_=RateLimitCounter.expires_at),
+        },
+    )
+    .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at)
+)
 
 
 @dataclass(frozen=True)
@@ -39,20 +55,10 @@ def count_seconds_until(instant: datetime) -> int:
 async def consume_rate_limit(db: AsyncSession, limit: RateLimit, *, subject: object) -> None:
     """Count one request by `subject`, locking its counter. Raises RateLimitedError past `limit`."""
     now = get_current_time()
-    is_expired = RateLimitCounter.expires_at <= now
-    result = await db.execute(
-        insert(RateLimitCounter)
-        .values(key=limit.build_key(subject), request_count=1, expires_at=now + limit.window)
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key],
-            set_={
-                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
-                "expires_at": case(
-                    (is_expired, now + limit.window), else_=RateLimitCounter.expires_at
-                ),
-            },
-        )
-        .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at)
+    connection = await db.connection()
+    result = await connection.execute(
+        INCREMENT_COUNTER,
+        {"counter_key": limit.build_key(subject), "now": now, "window_end": now + limit.window},
     )
     request_count, expires_at = result.one()
     if request_count > limit.max_requests:
