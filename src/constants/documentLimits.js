@@ -1,0 +1,2 @@
+export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
+export const MAX_DOCUMENT_NAME_LENGTH = 255;
