@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { strFromU8 } from 'fflate';
 
 import { createEmitter } from '../utils/createEmitter';
 import {
@@ -8,6 +9,7 @@ import {
   NETWORK_ERROR,
   TIMEOUT,
 } from './ApiError';
+import { parseJson } from './parseJson';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -105,6 +107,20 @@ export function createApiClient({ baseUrl, adapter }) {
     return sendRequest(path, transport, options);
   }
 
+  /** Resolves to an ArrayBuffer. The body of a refusal is still JSON. */
+  function getBytes(path, options) {
+    async function transport(request) {
+      const { status, data } = await http.request({
+        ...request,
+        responseType: 'arraybuffer',
+      });
+      return status < 300
+        ? { status, data }
+        : { status, data: parseJson(strFromU8(new Uint8Array(data))) };
+    }
+    return sendRequest(path, transport, options);
+  }
+
   function cancelRequests() {
     activeControllers.forEach(controller => controller.abort());
   }
@@ -115,6 +131,7 @@ export function createApiClient({ baseUrl, adapter }) {
     post: (path, data, options) => sendJson('post', path, data, options),
     put: (path, data, options) => sendJson('put', path, data, options),
     patch: (path, data, options) => sendJson('patch', path, data, options),
+    getBytes,
     sendRequest,
     cancelRequests,
     subscribe: emitter.subscribe,

@@ -37,7 +37,11 @@ export async function uploadDocument({ client, device }, upload, options) {
 }
 
 /** @returns {Promise<string>} The `fileName` of a local copy, which the caller must remove. */
-export async function downloadDocument({ client, device }, documentId, options) {
+export async function downloadDocument(
+  { client, device },
+  documentId,
+  options,
+) {
   let storedFileName = null;
 
   async function receiveFile(request) {

@@ -24,6 +24,24 @@ const MESSAGES_BY_CODE = {
   reason_required: 'Enter a reason of at least 3 characters.',
   validation_error: "Something you entered can't be saved. Check it and retry.",
   saved_view_limit: 'You can keep up to 50 views. Delete one to save another.',
+
+  // Documents
+  payload_too_large: 'This is larger than the 25 MB limit for a document.',
+  image_too_large: 'This image is larger than the 100 megapixel limit.',
+  too_many_pages: 'A scan can have up to 30 pages.',
+  unsupported_media_type: "This file is damaged, or isn't a PDF, JPEG or PNG.",
+  file_type_not_accepted: 'Only PDF, JPEG, PNG and HEIC files can be added.',
+  file_empty: 'This file is empty.',
+  file_missing: 'This file is no longer on your phone. Add it again.',
+  heic_conversion_failed: "This HEIC photo couldn't be converted to JPEG.",
+  picker_failed: "That couldn't be copied into Porchlight. Please try again.",
+  phone_storage_unavailable:
+    "Couldn't save on this phone. Free up some space and try again.",
+  storage_unavailable: 'Documents are unavailable right now. Try again soon.',
+  referral_unavailable: 'You no longer have access to this referral.',
+  upload_refused: "The server didn't accept this upload.",
+  upload_attempts_exhausted:
+    "This didn't upload after 20 tries. It's still on your phone.",
 };
 
 /** The text that the user sees for anything with a `code`. */

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { UploadsScreen } from '../screens/documents/uploads/UploadsScreen';
 import { ReferralDetailScreen } from '../screens/referral/ReferralDetailScreen';
 import { SavedViewsScreen } from '../screens/search/SavedViewsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
@@ -15,6 +16,7 @@ export function MainNavigator() {
       <Stack.Screen name="ReferralDetail" component={ReferralDetailScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
+      <Stack.Screen name="Uploads" component={UploadsScreen} />
     </Stack.Navigator>
   );
 }

@@ -7,6 +7,8 @@ import { startAccessMonitor } from './session/accessMonitor';
 import { startSessionTimers } from './session/sessionTimers';
 import { startSocketConnection } from './socketConnection';
 import { startCacheSync } from './sync/cacheSync';
+import { startUploadQueue } from './uploads/uploadQueue';
+import { startUploadReminder } from './uploads/uploadReminder';
 
 // A service takes the runtime and returns a function that stops it.
 
@@ -15,6 +17,7 @@ const APP_SERVICES = [
   startAppStateMonitor,
   startConnectivity,
   startAccessMonitor,
+  startUploadReminder,
 ];
 
 /** Run while a session is active, also behind the lock. */
@@ -22,6 +25,7 @@ const SESSION_SERVICES = [
   startSessionTimers,
   startSocketConnection,
   startCacheSync,
+  startUploadQueue,
 ];
 
 /** @param {import('../createRuntime').Runtime} runtime */

@@ -1,5 +1,6 @@
 import { appStatusReducer } from './appStatusSlice';
 import { insightsReducer } from './insightsSlice';
+import { thumbnailsReducer } from './documents/thumbnailsSlice';
 import { lockReducer } from './lockSlice';
 import { membersReducer } from './membersSlice';
 import {
@@ -12,6 +13,8 @@ import { timelinesReducer } from './referrals/timelinesSlice';
 import { activeViewReducer } from './search/activeViewSlice';
 import { savedViewsReducer } from './search/savedViewsSlice';
 import { sessionReducer } from './session/sessionSlice';
+import { uploadActivityReducer } from './uploads/uploadActivitySlice';
+import { uploadQueueReducer } from './uploads/uploadQueueSlice';
 
 /**
  * Every slice of the store. `lifetime` says what resets it:
@@ -69,4 +72,11 @@ export const SLICES = {
     lifetime: 'session',
     persist: { version: 1 },
   },
+  thumbnails: { reducer: thumbnailsReducer, lifetime: 'session' },
+  uploadQueue: {
+    reducer: uploadQueueReducer,
+    lifetime: 'account',
+    persist: { version: 1 },
+  },
+  uploadActivity: { reducer: uploadActivityReducer, lifetime: 'session' },
 };

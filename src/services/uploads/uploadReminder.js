@@ -1,7 +1,10 @@
 import { selectIsInBackground } from '../../store/appStatusSlice';
 import { observeStore } from '../../store/observeStore';
 import { selectIsPickerOpen } from '../../store/uploads/uploadActivitySlice';
-import { selectUnsentUploads, selectWaitingUploadCount } from '../../store/uploads/uploadSelectors';
+import {
+  selectUnsentUploads,
+  selectWaitingUploadCount,
+} from '../../store/uploads/uploadSelectors';
 import { combineCleanups } from '../../utils/combineCleanups';
 import { formatCount } from '../../utils/formatNumber';
 

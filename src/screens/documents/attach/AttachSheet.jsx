@@ -55,7 +55,9 @@ function AttachForm({ referralId, initialSelection, visible, onClose }) {
   function renameDraft(renamedDraft, name) {
     setHasTypedText(true);
     setDrafts(
-      drafts.map(draft => (draft === renamedDraft ? { ...draft, name } : draft)),
+      drafts.map(draft =>
+        draft === renamedDraft ? { ...draft, name } : draft,
+      ),
     );
   }
 

@@ -30,7 +30,11 @@ function UploadProgress({ name }) {
 function UploadFailure({ failureCode, onRetry, onRemove }) {
   return (
     <>
-      <Banner severity="error" isInset message={getErrorMessage({ code: failureCode })} />
+      <Banner
+        severity="error"
+        isInset
+        message={getErrorMessage({ code: failureCode })}
+      />
       <View style={styles.buttonRow}>
         {canRetryFailure(failureCode) && (
           <Button
@@ -56,7 +60,10 @@ function UploadFailure({ failureCode, onRetry, onRemove }) {
 }
 
 /** The lower part of an unsent document's card: its progress, what it waits for, or why it failed. */
-export function UploadDetails({ item: { name, uploadState, upload }, onRemove }) {
+export function UploadDetails({
+  item: { name, uploadState, upload },
+  onRemove,
+}) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const retryUpload = () => dispatch(uploadRetried(upload.clientId));
