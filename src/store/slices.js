@@ -10,6 +10,7 @@ import {
 import { recentReferralsReducer } from './referrals/recentReferralsSlice';
 import { recordsReducer, selectCachedRecords } from './referrals/recordsSlice';
 import { timelinesReducer } from './referrals/timelinesSlice';
+import { scansReducer } from './scans/scansSlice';
 import { activeViewReducer } from './search/activeViewSlice';
 import { savedViewsReducer } from './search/savedViewsSlice';
 import { sessionReducer } from './session/sessionSlice';
@@ -79,4 +80,9 @@ export const SLICES = {
     persist: { version: 1 },
   },
   uploadActivity: { reducer: uploadActivityReducer, lifetime: 'session' },
+  scans: {
+    reducer: scansReducer,
+    lifetime: 'account',
+    persist: { version: 1 },
+  },
 };
