@@ -5,8 +5,10 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, bindparam, func, select
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from porchlight.agencies.models import Branch, User
 from porchlight.audit.models import AuditAction
@@ -21,6 +23,11 @@ from porchlight.referrals.models import Eligibility, Referral
 from porchlight.referrals.response_timer import build_response_timer
 from porchlight.referrals.schemas import ReferralDetail, ReferralSummary
 from porchlight.referrals.transitions import ALLOWED_STATUSES
+
+SUMMARY_LIST = TypeAdapter(list[ReferralSummary])
+DETAIL_LIST = TypeAdapter(list[ReferralDetail])
+
+ReferralEligibility = aliased(Eligibility, name="eligibility")
 
 # A subquery, unlike a join, runs only for the rows that remain after LIMIT.
 LAST_READ_SEQUENCE = (
@@ -65,29 +72,22 @@ SELECT_DETAILS = SELECT_SUMMARIES.add_columns(
     Referral.source_contact_phone,
     Referral.channel,
     Branch.code.label("branch_code"),
-    Eligibility,
-).outerjoin_from(Referral, Eligibility)
+    ReferralEligibility,
+).outerjoin_from(Referral, ReferralEligibility)
 
 
 async def list_summaries(
     db: AsyncSession, statement: Select[*tuple[Any, ...]], *, viewer_id: UUID
 ) -> list[ReferralSummary]:
     """Run `statement`, which narrows SELECT_SUMMARIES."""
-    rows = await db.execute(statement, {"viewer_id": viewer_id})
-    now = get_current_time()
-    return [ReferralSummary.model_validate(build_fields(row, now=now)) for row in rows]
+    return SUMMARY_LIST.validate_python(await fetch_fields(db, statement, viewer_id=viewer_id))
 
 
 async def list_details(
     db: AsyncSession, statement: Select[*tuple[Any, ...]], *, viewer_id: UUID | None
 ) -> list[ReferralDetail]:
     """Run `statement`, which narrows SELECT_DETAILS. A `viewer_id` of None is the platform."""
-    rows = await db.execute(statement, {"viewer_id": viewer_id})
-    now = get_current_time()
-    return [
-        ReferralDetail.model_validate(build_fields(row, now=now) | {"eligibility": row.Eligibility})
-        for row in rows
-    ]
+    return DETAIL_LIST.validate_python(await fetch_fields(db, statement, viewer_id=viewer_id))
 
 
 async def get_detail(
@@ -126,21 +126,32 @@ def get_ids(referrals: Sequence[ReferralSummary]) -> list[UUID]:
     return [referral.id for referral in referrals]
 
 
-def build_fields(row: Row[*tuple[Any, ...]], *, now: datetime) -> dict[str, Any]:
-    """Return the columns of `row`, with the fields that the rules derive from them."""
-    fields = row._asdict()
+async def fetch_fields(
+    db: AsyncSession, statement: Select[*tuple[Any, ...]], *, viewer_id: UUID | None
+) -> list[dict[str, Any]]:
+    """Return the columns of each row by name, with the fields that the rules derive from them."""
+    result = await db.execute(statement, {"viewer_id": viewer_id})
+    names = list(result.keys())
+    now = get_current_time()
+    return [add_derived_fields(dict(zip(names, row, strict=True)), now=now) for row in result.all()]
+
+
+def add_derived_fields(fields: dict[str, Any], *, now: datetime) -> dict[str, Any]:
+    status = fields["status"]
     fields.update(
-        allowed_statuses=ALLOWED_STATUSES[row.status], response_timer=None, assessment_deadline=None
+        allowed_statuses=ALLOWED_STATUSES[status], response_timer=None, assessment_deadline=None
     )
-    if row.status == ReferralStatus.NEW and row.assignee_id is None:
+    if status == ReferralStatus.NEW and fields["assignee_id"] is None:
         fields["response_timer"] = build_response_timer(
-            received_at=row.received_at, target_minutes=row.response_target_minutes, now=now
+            received_at=fields["received_at"],
+            target_minutes=fields["response_target_minutes"],
+            now=now,
         )
-    if has_assessment_deadline(service_line=row.service_line, status=row.status):
+    if has_assessment_deadline(service_line=fields["service_line"], status=status):
         fields["assessment_deadline"] = build_assessment_deadline(
-            received_at=row.received_at,
-            discharge_at=row.discharge_at,
-            ordered_start=row.ordered_start,
-            time_zone=row.time_zone,
+            received_at=fields["received_at"],
+            discharge_at=fields["discharge_at"],
+            ordered_start=fields["ordered_start"],
+            time_zone=fields["time_zone"],
         )
     return fields

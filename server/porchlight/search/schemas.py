@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import AfterValidator, BeforeValidator, Field, model_validator
 
 from porchlight.pagination import PageParams
 from porchlight.referrals.enums import ReferralStatus, ServiceLine
@@ -30,6 +30,14 @@ SearchQuery = Annotated[
 ]
 
 
+def parse_assignee_filter(value: object) -> UUID | str:
+    """Parse before the union does, which would report one error for each of its members."""
+    return "unassigned" if value == "unassigned" else UUID(str(value))
+
+
+AssigneeFilter = Annotated[UUID | Literal["unassigned"], BeforeValidator(parse_assignee_filter)]
+
+
 class DefaultingSchema(Schema):
     """A field that is null or an empty string takes its default."""
 
@@ -47,7 +55,7 @@ class SearchFilters(DefaultingSchema):
     statuses: list[ReferralStatus] = Field(default=[], max_length=MAX_FILTER_VALUE_COUNT)
     service_line: ServiceLine | None = None
     branch_ids: list[UUID] = Field(default=[], max_length=MAX_FILTER_VALUE_COUNT)
-    assignee_id: UUID | Literal["unassigned"] | None = None
+    assignee_id: AssigneeFilter | None = None
     from_date: Date | None = Field(default=None, alias="from")
     to_date: Date | None = Field(default=None, alias="to")
     has_flags: bool | None = None

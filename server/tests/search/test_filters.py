@@ -67,6 +67,16 @@ async def test_due_soon_is_overdue_or_due_within_24_hours(
     assert sorted(await search_external_ids(filters={"dueSoon": due_soon})) == expected
 
 
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [("assigneeId", "nobody"), ("assigneeId", 7), ("statuses", ["lost"]), ("to", "9999-12-31")],
+)
+async def test_invalid_filter_is_named(client, name, value):
+    response = await client.post("/referrals/search", json={"filters": {name: value}})
+
+    assert (response.status_code, response.json()["fields"]) == (422, [f"filters.{name}"])
+
+
 @pytest.mark.parametrize("cursor", ["not-a-cursor", "WzFd", "é"])
 async def test_invalid_cursor_is_named(client, cursor):
     response = await client.post("/referrals/search", json={"cursor": cursor})
