@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { UploadsScreen } from '../screens/documents/uploads/UploadsScreen';
+import { DocumentViewerScreen } from '../screens/documents/viewer/DocumentViewerScreen';
 import { ReferralDetailScreen } from '../screens/referral/ReferralDetailScreen';
 import { SavedViewsScreen } from '../screens/search/SavedViewsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
@@ -16,6 +17,7 @@ export function MainNavigator() {
       <Stack.Screen name="ReferralDetail" component={ReferralDetailScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
+      <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
     </Stack.Navigator>
   );

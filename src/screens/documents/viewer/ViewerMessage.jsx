@@ -20,7 +20,11 @@ export function ViewerMessage({ icon, title, message, action, children }) {
           {title}
         </Text>
         {message ? (
-          <Text color={colors.textInverse} align="center" style={styles.message}>
+          <Text
+            color={colors.textInverse}
+            align="center"
+            style={styles.message}
+          >
             {message}
           </Text>
         ) : null}

@@ -102,7 +102,9 @@ export function ZoomableView({ zoom, onZoomChange, onSwipe, children }) {
   const transformStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: clampOffset(offsetX.get(), scale.get(), size.get().width) },
-      { translateY: clampOffset(offsetY.get(), scale.get(), size.get().height) },
+      {
+        translateY: clampOffset(offsetY.get(), scale.get(), size.get().height),
+      },
       { scale: scale.get() },
     ],
   }));
@@ -110,7 +112,9 @@ export function ZoomableView({ zoom, onZoomChange, onSwipe, children }) {
   return (
     <GestureDetector gesture={gesture}>
       <View
-        onLayout={({ nativeEvent: { layout } }) => size.set({ width: layout.width, height: layout.height })}
+        onLayout={({ nativeEvent: { layout } }) =>
+          size.set({ width: layout.width, height: layout.height })
+        }
         style={styles.frame}
       >
         <Animated.View
