@@ -8,6 +8,7 @@ import {
 } from '../../store/referrals/recordsSlice';
 import { AddDocumentBar } from './attach/AddDocumentBar';
 import { DocumentList } from './card/DocumentList';
+import { UnsavedScanBanner } from './UnsavedScanBanner';
 
 /** Content for a scroll view. While the record is loading, it lists only the queued documents. */
 export function DocumentsTab({ referralId }) {
@@ -21,6 +22,7 @@ export function DocumentsTab({ referralId }) {
   return (
     <>
       <AddDocumentBar referralId={referralId} />
+      <UnsavedScanBanner referralId={referralId} />
       {items.length > 0 && <DocumentList items={items} />}
       {items.length === 0 && isComplete && (
         <EmptyState
