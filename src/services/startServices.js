@@ -7,6 +7,7 @@ import { startAccessMonitor } from './session/accessMonitor';
 import { startSessionTimers } from './session/sessionTimers';
 import { startSocketConnection } from './socketConnection';
 import { startCacheSync } from './sync/cacheSync';
+import { startFileSweep } from './uploads/fileSweep';
 import { startUploadQueue } from './uploads/uploadQueue';
 import { startUploadReminder } from './uploads/uploadReminder';
 
@@ -17,6 +18,7 @@ const APP_SERVICES = [
   startAppStateMonitor,
   startConnectivity,
   startAccessMonitor,
+  startFileSweep,
   startUploadReminder,
 ];
 
