@@ -18,6 +18,7 @@ from porchlight.referrals.derived import set_derived_columns
 from porchlight.referrals.enums import ReferralStatus
 from porchlight.referrals.models import Referral
 from porchlight.referrals.schemas import ReferralRequest
+from porchlight.upserts import assign_columns
 
 LOCK_KEY = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
 
@@ -86,6 +87,5 @@ def apply_request(referral: Referral, *, branch: Branch, request: ReferralReques
         "diagnoses": [diagnosis.model_dump() for diagnosis in request.diagnoses or []],
         "received_at": request.received_at or referral.received_at,
     }
-    for name, value in columns.items():
-        setattr(referral, name, value)
+    assign_columns(referral, columns)
     set_derived_columns(referral, time_zone=branch.time_zone)

@@ -12,6 +12,7 @@ from porchlight.audit.service import record_audit_event
 from porchlight.errors import ApiError, InvalidFieldsError, NotFoundError
 from porchlight.saved_views.models import SavedView
 from porchlight.saved_views.schemas import MAX_SAVED_VIEW_COUNT, SavedViewRequest, SavedViewUpdate
+from porchlight.upserts import assign_columns
 
 
 class SavedViewLimitError(ApiError):
@@ -80,8 +81,7 @@ def apply_fields(
     if fields.is_default:
         for other_view in views:
             other_view.is_default = False
-    for name, value in fields.model_dump(mode="json", by_alias=False, exclude_none=True).items():
-        setattr(view, name, value)
+    assign_columns(view, fields.model_dump(mode="json", by_alias=False, exclude_none=True))
 
 
 def set_positions(views: Sequence[SavedView]) -> None:
