@@ -75,7 +75,7 @@ test('requests the chosen period', async () => {
   });
 });
 
-test("opens a source's referrals from the period's first date", async () => {
+test("opens a source's referrals for the period's dates", async () => {
   const { onNavigate } = await openInsights();
 
   await userEvent.press(screen.getByRole('button', { name: /Lakeside Rehab/ }));
@@ -83,7 +83,11 @@ test("opens a source's referrals from the period's first date", async () => {
   expect(onNavigate).toHaveBeenCalledWith({
     name: 'Search',
     params: {
-      filters: { sourceFacility: 'Lakeside Rehab', from: '2026-03-01' },
+      filters: {
+        sourceFacility: 'Lakeside Rehab',
+        from: '2026-03-01',
+        to: '2026-03-03',
+      },
     },
   });
 });

@@ -25,7 +25,7 @@ test.each([
 });
 
 test.each([
-  [{ kind: 'arrived', channel: 'fax' }, 'Referral arrived', 'Fax'],
+  [{ kind: 'arrived', channel: 'fax' }, 'Referral arrived', 'By fax'],
   [{ kind: 'assigned', assigneeId: '1' }, 'Assigned to Marcus', undefined],
   [{ kind: 'assigned', assigneeId: null }, 'Assignee removed', undefined],
   [

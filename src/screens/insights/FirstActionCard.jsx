@@ -21,7 +21,6 @@ export function FirstActionCard({ firstAction }) {
             caption="Nine in ten were picked up within"
             value={formatDuration(p90Seconds)}
             ratio={1}
-            tone="sky"
           />
         </>
       )}

@@ -9,15 +9,14 @@ export function FunnelCard({ funnel }) {
   return (
     <SectionCard title="Funnel to admission" icon="filter-variant">
       {funnel.map(({ status, count }) => {
-        const { label, tone } = REFERRAL_STATUSES[status];
         const ratio = count / arrivedCount;
         return (
           <BarRow
             key={status}
-            label={label}
+            label={REFERRAL_STATUSES[status].label}
             value={`${formatNumber(count)} · ${formatPercent(ratio)}`}
             ratio={ratio}
-            tone={tone}
+            tone={status === 'admitted' ? 'success' : 'primary'}
           />
         );
       })}

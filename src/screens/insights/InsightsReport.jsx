@@ -7,6 +7,7 @@ import { SourcesCard } from './SourcesCard';
 import { TotalsCard } from './TotalsCard';
 
 export function InsightsReport({ insights }) {
+  const { daily } = insights;
   if (insights.referralCount === 0) {
     return (
       <EmptyState
@@ -19,10 +20,14 @@ export function InsightsReport({ insights }) {
   return (
     <>
       <TotalsCard insights={insights} />
-      <DailyCard daily={insights.daily} />
+      <DailyCard daily={daily} />
       <FunnelCard funnel={insights.funnel} />
       <FirstActionCard firstAction={insights.firstAction} />
-      <SourcesCard sources={insights.sources} from={insights.daily[0].date} />
+      <SourcesCard
+        sources={insights.sources}
+        from={daily[0].date}
+        to={daily[daily.length - 1].date}
+      />
       <LossesCard losses={insights.losses} />
     </>
   );

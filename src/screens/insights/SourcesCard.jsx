@@ -7,8 +7,8 @@ import { formatConversion, formatRate } from './formatConversion';
 
 const COLLAPSED_SOURCE_COUNT = 5;
 
-/** A source opens its referrals that arrived on or after the date `from`. */
-export function SourcesCard({ sources, from }) {
+/** A source opens its referrals that arrived between the dates `from` and `to`. */
+export function SourcesCard({ sources, from, to }) {
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleSources = isExpanded
@@ -26,7 +26,9 @@ export function SourcesCard({ sources, from }) {
           ratio={conversion.conversionRate ?? 0}
           tone="success"
           onPress={() =>
-            navigation.navigate('Search', { filters: { sourceFacility, from } })
+            navigation.navigate('Search', {
+              filters: { sourceFacility, from, to },
+            })
           }
         />
       ))}

@@ -2,9 +2,9 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { OfflineBanner } from '../../components/app/OfflineBanner';
-import { Screen, ScrollableTabs } from '../../components/common';
+import { Screen } from '../../components/common';
 import { ChangeStatusSheet } from '../../components/referral';
-import { buildTabs } from './buildTabs';
+import { ReferralTabs } from './ReferralTabs';
 import { CollapsibleSummary } from './summary/CollapsibleSummary';
 import { ReferralHeader } from './summary/ReferralHeader';
 import { SummaryCard } from './summary/SummaryCard';
@@ -45,11 +45,7 @@ export function ReferralView({ record, recordLoad }) {
       >
         <SummaryCard referral={referral} onChangeStatus={openStatusSheet} />
       </CollapsibleSummary>
-      <ScrollableTabs
-        tabs={buildTabs(record)}
-        selectedKey={tab}
-        onSelect={selectTab}
-      />
+      <ReferralTabs record={record} selectedKey={tab} onSelect={selectTab} />
       <TabContent
         tab={tab}
         record={record}

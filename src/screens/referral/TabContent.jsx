@@ -1,5 +1,6 @@
 import { ScrollContent } from '../../components/common';
 import { isRecordComplete } from '../../store/referrals/recordsSlice';
+import { DocumentsTab } from '../documents/DocumentsTab';
 import { DetailsTab } from './details/DetailsTab';
 import { EligibilityTab } from './eligibility/EligibilityTab';
 import { EmailsTab } from './emails/EmailsTab';
@@ -30,6 +31,7 @@ export function TabContent({ tab, record, recordLoad, onScroll, onSelectTab }) {
         <EligibilityTab eligibility={record.referral.eligibility} />
       )}
       {isComplete && tab === 'flags' && <FlagsTab record={record} />}
+      {tab === 'documents' && <DocumentsTab referralId={record.referral.id} />}
       {isComplete && tab === 'emails' && (
         <EmailsTab record={record} emailsLoad={emailsLoad} />
       )}

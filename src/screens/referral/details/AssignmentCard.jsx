@@ -44,6 +44,8 @@ export function AssignmentCard({ referral }) {
   const offlineProps = useOfflineProps("Can't be reassigned offline");
   const { assigneeId, reviewedBy } = referral;
   const assigneeName = assigneeId && getMemberName(assigneeId);
+  const assigneeCaption =
+    assigneeId === userId ? 'Assigned to you' : 'Assignee';
   const canTake = !assigneeId && referral.allowedStatuses.length > 0;
   const canReview = !reviewedBy.includes(userId);
 
@@ -51,7 +53,7 @@ export function AssignmentCard({ referral }) {
     <Card style={styles.card}>
       <ListRow
         label={assigneeName ?? 'Unassigned'}
-        subtitle={assigneeId === userId ? 'Assigned to you' : 'Assignee'}
+        subtitle={assigneeId ? assigneeCaption : 'Nobody has taken this'}
         icon={assigneeId ? undefined : 'account-question-outline'}
         tone="neutral"
         leading={assigneeId && <Avatar name={assigneeName} size={40} />}

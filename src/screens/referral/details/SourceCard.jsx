@@ -1,9 +1,9 @@
 import { useSelector } from 'react-redux';
 
 import { DetailRow, SectionCard } from '../../../components/common';
-import { REFERRAL_CHANNELS } from '../../../constants/labels';
 import { selectBranch } from '../../../store/session/sessionSlice';
 import { formatDateTime } from '../../../utils/formatDate';
+import { formatChannel } from './formatChannel';
 import { PhoneRow } from './PhoneRow';
 
 export function SourceCard({ referral }) {
@@ -16,7 +16,7 @@ export function SourceCard({ referral }) {
       <DetailRow
         label="Received"
         value={formatDateTime(referral.receivedAt)}
-        caption={REFERRAL_CHANNELS[referral.channel]?.label}
+        caption={formatChannel(referral.channel)}
       />
       <DetailRow label="Branch" value={branch?.name} />
     </SectionCard>

@@ -1,9 +1,9 @@
 import { REFERRAL_STATUSES } from '../../../constants/labels';
-import { formatDate } from '../../../utils/formatDate';
+import { formatShortDate } from '../../../utils/formatDate';
 
 function formatMatch({ externalId, receivedOn, status }) {
   const statusLabel = REFERRAL_STATUSES[status].label;
-  return `Matches ${externalId} (${statusLabel}), received ${formatDate(receivedOn)}.`;
+  return `Matches ${externalId} (${statusLabel}), received ${formatShortDate(receivedOn)}.`;
 }
 
 const DESCRIBERS = {

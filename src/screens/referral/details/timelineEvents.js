@@ -1,9 +1,9 @@
 import {
   FLAG_KINDS,
-  REFERRAL_CHANNELS,
   REFERRAL_STATUSES,
   TIMELINE_EVENT_KINDS,
 } from '../../../constants/labels';
+import { formatChannel } from './formatChannel';
 
 /** The events that every cached record holds: its arrival and its status changes. */
 function buildCachedEvents({ referral, statusChanges }) {
@@ -31,7 +31,7 @@ export function mergeTimelineEvents(record, fetchedEvents = []) {
 }
 
 const DESCRIBERS = {
-  arrived: ({ channel }) => ({ detail: REFERRAL_CHANNELS[channel]?.label }),
+  arrived: ({ channel }) => ({ detail: formatChannel(channel) }),
   assigned: ({ assigneeId }, getMemberName) => ({
     label: assigneeId
       ? `Assigned to ${getMemberName(assigneeId)}`

@@ -41,7 +41,7 @@ export function FlagsTab({ record: { referral, flags } }) {
           action={addButtonProps}
         />
       ) : (
-        <Button isCompact {...addButtonProps} />
+        <Button variant="tinted" isCompact {...addButtonProps} />
       )}
       <FlagSection title="Open" flags={flags.filter(flag => flag.open)} />
       <FlagSection title="Resolved" flags={flags.filter(flag => !flag.open)} />

@@ -1,4 +1,4 @@
-import { IconButton, StackHeader } from '../../../components/common';
+import { Button, StackHeader } from '../../../components/common';
 import { REFERRAL_STATUSES } from '../../../constants/labels';
 import { formatPatientName } from '../../../utils/formatName';
 
@@ -19,10 +19,11 @@ export function ReferralHeader({
       onBack={onBack}
       actions={
         referral.allowedStatuses.length > 0 && (
-          <IconButton
-            icon="swap-horizontal"
-            label="Change status"
-            variant="tinted"
+          <Button
+            label="Status"
+            aria-label="Change status"
+            variant="text"
+            isCompact
             onPress={onChangeStatus}
           />
         )
