@@ -15,6 +15,7 @@ import { selectActiveView } from '../../store/search/activeViewSlice';
 import { fetchSavedViews } from '../../store/search/savedViewsSlice';
 import { selectUserId } from '../../store/session/sessionSlice';
 import { EMPTY_SEARCH } from '../../utils/search/filters';
+import { UploadStatusBanner } from '../documents/uploads/UploadStatusBanner';
 
 /** Each one's filters apply on top of the active view. */
 const QUICK_FILTERS = [
@@ -87,6 +88,7 @@ export function InboxScreen({ navigation }) {
         }
       />
       <OfflineBanner />
+      <UploadStatusBanner />
       <InboxView key={view?.id} view={view} />
     </Screen>
   );
