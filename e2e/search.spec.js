@@ -10,6 +10,8 @@ const getRows = page => getReferralRow(page, 'Okafor|García|Brennan');
 const openSavedViews = page =>
   page.getByRole('button', { name: /switch view/ }).click();
 
+const FLAG = { kind: 'missing_docs', note: 'Orders are not signed' };
+
 let staff;
 
 const createView = (name, filters = {}) =>
@@ -17,7 +19,7 @@ const createView = (name, filters = {}) =>
 
 test.beforeEach(async ({ agency, member, connectStaff }) => {
   staff = await connectStaff(member);
-  await staff.addFlag(await agency.createReferral({ patientLast: 'Okafor' }));
+  await staff.addFlag(await agency.createReferral({ patientLast: 'Okafor' }), FLAG);
   await agency.createReferral({
     patientLast: 'García',
     serviceLine: 'hospice',
@@ -27,6 +29,7 @@ test.beforeEach(async ({ agency, member, connectStaff }) => {
       patientLast: 'Brennan',
       serviceLine: 'hospice',
     }),
+    FLAG,
   );
 });
 
