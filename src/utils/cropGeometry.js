@@ -20,7 +20,10 @@ function moveRange([start, end], [isStartMoved, isEndMoved], distance) {
     return [start + offset, Math.min(end + offset, 1)];
   }
   if (isStartMoved) {
-    return [clamp(start + distance, 0, Math.max(end - MIN_CROP_FRACTION, 0)), end];
+    return [
+      clamp(start + distance, 0, Math.max(end - MIN_CROP_FRACTION, 0)),
+      end,
+    ];
   }
   if (isEndMoved) {
     return [start, clamp(end + distance, start + MIN_CROP_FRACTION, 1)];

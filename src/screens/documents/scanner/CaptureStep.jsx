@@ -84,6 +84,7 @@ export function CaptureStep({
       <CapturedStrip
         pages={listedPages}
         hint={capabilities && 'Fit the whole page in the frame and hold still.'}
+        disabled={isPending}
         onPressPage={onReview}
       />
       <View style={styles.controls}>
@@ -108,6 +109,7 @@ export function CaptureStep({
             <Button
               isCompact
               label="Review"
+              isPending={isPending}
               onPress={() => onReview(pages[pages.length - 1])}
             />
           )}

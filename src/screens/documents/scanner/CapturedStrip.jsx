@@ -6,7 +6,7 @@ import { colors, spacing } from '../../../theme';
 import { PageThumbnail, THUMBNAIL_SIZE } from './PageThumbnail';
 
 /** The pages taken so far, scrolled to the newest. Shows `hint` while there are none. */
-export function CapturedStrip({ pages, hint, onPressPage }) {
+export function CapturedStrip({ pages, hint, disabled, onPressPage }) {
   const scrollRef = useRef(null);
   return (
     <View style={styles.strip}>
@@ -27,6 +27,7 @@ export function CapturedStrip({ pages, hint, onPressPage }) {
               key={page.id}
               page={page}
               index={index}
+              disabled={disabled}
               onPress={() => onPressPage(page)}
             />
           ))}

@@ -64,8 +64,12 @@ export function CropOverlay({ crop, imageSize, onChange }) {
           label={getHandleLabel(edges)}
           edges={edges}
           style={{
-            left: getHandleFraction(crop, edges, ['left', 'right']) * imageSize.width,
-            top: getHandleFraction(crop, edges, ['top', 'bottom']) * imageSize.height,
+            left:
+              getHandleFraction(crop, edges, ['left', 'right']) *
+              imageSize.width,
+            top:
+              getHandleFraction(crop, edges, ['top', 'bottom']) *
+              imageSize.height,
             width: sizes.touchTarget,
             height: sizes.touchTarget,
           }}

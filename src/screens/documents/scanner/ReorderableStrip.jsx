@@ -17,7 +17,14 @@ const DRAG_DELAY_MS = 250;
 // The selected page keeps this many earlier pages in view.
 const LEADING_PAGE_COUNT = 2;
 
-function DraggablePage({ page, index, pageCount, isSelected, onSelect, onMove }) {
+function DraggablePage({
+  page,
+  index,
+  pageCount,
+  isSelected,
+  onSelect,
+  onMove,
+}) {
   const startDrag = useReorderableDrag();
   const moveActions = [
     index > 0 && { name: 'moveEarlier', label: 'Move earlier' },

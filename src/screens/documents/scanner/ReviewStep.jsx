@@ -64,10 +64,18 @@ export function ReviewStep({
   }
 
   const tools = [
-    { icon: 'camera-plus-outline', label: 'Add', onPress: () => onOpenStep('capture') },
+    {
+      icon: 'camera-plus-outline',
+      label: 'Add',
+      onPress: () => onOpenStep('capture'),
+    },
     { icon: 'crop', label: 'Crop', onPress: () => onOpenStep('crop') },
     { icon: 'rotate-right', label: 'Rotate', onPress: rotateSelectedPage },
-    { icon: 'camera-retake-outline', label: 'Retake', onPress: () => onOpenStep('retake') },
+    {
+      icon: 'camera-retake-outline',
+      label: 'Retake',
+      onPress: () => onOpenStep('retake'),
+    },
     { icon: 'trash-can-outline', label: 'Delete', onPress: deleteSelectedPage },
   ];
 
@@ -100,6 +108,7 @@ export function ReviewStep({
       </View>
       <SaveScanSheet
         referralId={referralId}
+        pages={pages}
         visible={isSaveVisible}
         onClose={() => setIsSaveVisible(false)}
         onSaved={onClose}

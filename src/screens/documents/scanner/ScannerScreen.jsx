@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Screen } from '../../../components/common';
-import { selectIsLocked } from '../../../store/lockSlice';
 import { selectScan } from '../../../store/scans/scansSlice';
 import { colors } from '../../../theme';
+import { CanvasStatusBar } from '../CanvasStatusBar';
 import { CaptureStep } from './CaptureStep';
 import { CropStep } from './CropStep';
 import { LeaveScanDialog } from './LeaveScanDialog';
@@ -17,8 +16,6 @@ const NO_PAGES = [];
 export function ScannerScreen({ navigation, route }) {
   const { referralId } = route.params;
   const scan = useSelector(state => selectScan(state, referralId));
-  const isLocked = useSelector(selectIsLocked);
-  const isFocused = useIsFocused();
   /** @type {['capture' | 'review' | 'crop' | 'retake', Function]} */
   const [step, setStep] = useState(scan ? 'review' : 'capture');
   const [selectedPageId, setSelectedPageId] = useState(null);
@@ -69,7 +66,7 @@ export function ScannerScreen({ navigation, route }) {
 
   return (
     <Screen edges={['top', 'bottom']} style={styles.screen}>
-      {isFocused && !isLocked && <StatusBar barStyle="light-content" />}
+      <CanvasStatusBar />
       {renderStep()}
       <LeaveScanDialog referralId={referralId} pageCount={pages.length} />
     </Screen>

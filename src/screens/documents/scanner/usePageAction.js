@@ -26,7 +26,8 @@ export function usePageAction() {
       showToast({
         severity: 'error',
         title: failureMessage,
-        message: 'Try again. If it keeps happening, free up space on your phone.',
+        message:
+          'Try again. If it keeps happening, free up space on your phone.',
       });
       return false;
     } finally {
