@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ScannerScreen } from '../screens/documents/scanner/ScannerScreen';
 import { UploadsScreen } from '../screens/documents/uploads/UploadsScreen';
 import { DocumentViewerScreen } from '../screens/documents/viewer/DocumentViewerScreen';
 import { ReferralDetailScreen } from '../screens/referral/ReferralDetailScreen';
@@ -17,6 +18,11 @@ export function MainNavigator() {
       <Stack.Screen name="ReferralDetail" component={ReferralDetailScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="SavedViews" component={SavedViewsScreen} />
+      <Stack.Screen
+        name="Scanner"
+        component={ScannerScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
     </Stack.Navigator>

@@ -8,6 +8,7 @@ import { startSessionTimers } from './session/sessionTimers';
 import { startSocketConnection } from './socketConnection';
 import { startCacheSync } from './sync/cacheSync';
 import { startFileSweep } from './uploads/fileSweep';
+import { startScanRecovery } from './uploads/scanRecovery';
 import { startUploadQueue } from './uploads/uploadQueue';
 import { startUploadReminder } from './uploads/uploadReminder';
 
@@ -18,6 +19,7 @@ const APP_SERVICES = [
   startAppStateMonitor,
   startConnectivity,
   startAccessMonitor,
+  startScanRecovery,
   startFileSweep,
   startUploadReminder,
 ];

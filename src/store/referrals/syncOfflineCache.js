@@ -1,4 +1,5 @@
 import * as referralsApi from '../../api/referrals';
+import { selectScan } from '../scans/scansSlice';
 import { selectUser, syncCompleted } from '../session/sessionSlice';
 import { selectRecentReferralIds } from './recentReferralsSlice';
 import {
@@ -45,8 +46,11 @@ export const syncOfflineCache =
 
     dispatch(recordsReceived(records));
     // A referral that was uncached on an earlier run can leave its chat and emails behind.
+    // It may still be visible, so one with an unsaved scan is not reported as removed.
     const orphanedIds = selectRecentReferralIds(getState()).filter(
-      referralId => !selectReferral(getState(), referralId),
+      referralId =>
+        !selectReferral(getState(), referralId) &&
+        !selectScan(getState(), referralId),
     );
     dispatch(referralsUncached(olderIds));
     dispatch(referralsRemoved([...removedIds, ...orphanedIds]));
