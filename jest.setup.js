@@ -17,3 +17,14 @@ jest.mock(
 
 setUpTests();
 configure({ asyncUtilTimeout: 10000 });
+
+// Jest does not cancel real timers when a test file ends. A sheet's closing animation would then run
+// against the unloaded modules and crash the worker.
+const timeoutIds = [];
+const { setTimeout: setRealTimeout, clearTimeout: clearRealTimeout } = global;
+global.setTimeout = (...args) => {
+  const timeoutId = setRealTimeout(...args);
+  timeoutIds.push(timeoutId);
+  return timeoutId;
+};
+afterAll(() => timeoutIds.forEach(timeoutId => clearRealTimeout(timeoutId)));
