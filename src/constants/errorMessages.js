@@ -48,3 +48,16 @@ const MESSAGES_BY_CODE = {
 export function getErrorMessage(error) {
   return MESSAGES_BY_CODE[error?.code] ?? DEFAULT_MESSAGE;
 }
+
+const SEND_MESSAGES_BY_CODE = {
+  timeout: "The server didn't answer.",
+  service_unavailable: 'Porchlight is unavailable.',
+  rate_limited: 'Too many messages. Wait a minute.',
+  invalid_mention: "Someone you mentioned can't see this referral.",
+  invalid_reply: "The message you replied to isn't available.",
+};
+
+/** Why a chat message was not sent. */
+export function getSendErrorMessage(code) {
+  return SEND_MESSAGES_BY_CODE[code] ?? getErrorMessage({ code });
+}

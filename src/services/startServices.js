@@ -2,6 +2,8 @@ import { observeStore } from '../store/observeStore';
 import { selectIsSignedIn } from '../store/session/sessionSlice';
 import { combineCleanups } from '../utils/combineCleanups';
 import { startAppStateMonitor } from './appStateMonitor';
+import { startOutbox } from './chat/outbox';
+import { startThreadSync } from './chat/threadSync';
 import { startConnectivity } from './connectivity';
 import { startAccessMonitor } from './session/accessMonitor';
 import { startSessionTimers } from './session/sessionTimers';
@@ -29,6 +31,8 @@ const SESSION_SERVICES = [
   startSessionTimers,
   startSocketConnection,
   startCacheSync,
+  startThreadSync,
+  startOutbox,
   startUploadQueue,
 ];
 

@@ -1,4 +1,7 @@
 import { appStatusReducer } from './appStatusSlice';
+import { selectStoredThread } from './chat/thread';
+import { threadsReducer } from './chat/threadsSlice';
+import { unsentReducer } from './chat/unsentSlice';
 import { insightsReducer } from './insightsSlice';
 import { thumbnailsReducer } from './documents/thumbnailsSlice';
 import { lockReducer } from './lockSlice';
@@ -67,6 +70,16 @@ export const SLICES = {
     reducer: emailBodiesReducer,
     lifetime: 'session',
     persist: { version: 1, selectStored: selectStoredBodies },
+  },
+  threads: {
+    reducer: threadsReducer,
+    lifetime: 'session',
+    persist: { version: 1, selectStored: selectStoredThread },
+  },
+  unsent: {
+    reducer: unsentReducer,
+    lifetime: 'account',
+    persist: { version: 1 },
   },
   insights: {
     reducer: insightsReducer,

@@ -29,7 +29,8 @@ function removeIds(state, { payload: referralIds }) {
 
 export const recentReferralsReducer = recentReferralsSlice.reducer;
 export const { selectRecentReferralIds } = recentReferralsSlice.selectors;
-const { referralOpened, referralsEvicted } = recentReferralsSlice.actions;
+export const { referralsEvicted } = recentReferralsSlice.actions;
+const { referralOpened } = recentReferralsSlice.actions;
 
 export const markReferralOpened = referralId => (dispatch, getState) => {
   dispatch(referralOpened(referralId));

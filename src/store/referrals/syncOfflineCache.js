@@ -1,7 +1,9 @@
 import * as referralsApi from '../../api/referrals';
-import { selectScan } from '../scans/scansSlice';
 import { selectUser, syncCompleted } from '../session/sessionSlice';
-import { selectRecentReferralIds } from './recentReferralsSlice';
+import {
+  referralsEvicted,
+  selectRecentReferralIds,
+} from './recentReferralsSlice';
 import {
   recordsReceived,
   referralsRemoved,
@@ -46,13 +48,12 @@ export const syncOfflineCache =
 
     dispatch(recordsReceived(records));
     // A referral that was uncached on an earlier run can leave its chat and emails behind.
-    // It may still be visible, so one with an unsaved scan is not reported as removed.
+    // It may still be visible, so it is only evicted, which keeps its scan and drafts.
     const orphanedIds = selectRecentReferralIds(getState()).filter(
-      referralId =>
-        !selectReferral(getState(), referralId) &&
-        !selectScan(getState(), referralId),
+      referralId => !selectReferral(getState(), referralId),
     );
     dispatch(referralsUncached(olderIds));
-    dispatch(referralsRemoved([...removedIds, ...orphanedIds]));
+    dispatch(referralsEvicted(orphanedIds));
+    dispatch(referralsRemoved(removedIds));
     dispatch(syncCompleted(Date.now()));
   };

@@ -1,8 +1,8 @@
-import { use, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { useToast } from '../../../components/common';
-import { RuntimeContext } from '../../../contexts/RuntimeContext';
+import { useDevice } from '../../../contexts/RuntimeContext';
 import { retryMessage } from '../../../store/chat/sendThunks';
 import {
   draftChanged,
@@ -12,7 +12,7 @@ import {
 /** What the user can do with a message. Each function takes the message. */
 export function useMessageActions() {
   const dispatch = useDispatch();
-  const { device } = use(RuntimeContext);
+  const device = useDevice();
   const { showToast } = useToast();
 
   return useMemo(
