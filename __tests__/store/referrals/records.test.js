@@ -101,3 +101,16 @@ test('only the 20 referrals opened last are recent', () => {
     ids.slice(1).reverse(),
   );
 });
+
+test('an older record adds its details to a newer summary', () => {
+  const olderRecord = buildRecord({ referral: { dob: '1941-03-09' } });
+  const { id, updatedAt } = olderRecord.referral;
+  store.dispatch(referralsReceived([{ id, updatedAt, version: 2 }]));
+
+  store.dispatch(recordsReceived([olderRecord]));
+
+  expect(selectReferral(store.getState(), id)).toMatchObject({
+    version: 2,
+    dob: '1941-03-09',
+  });
+});

@@ -32,15 +32,15 @@ function isOlder(referral, storedReferral) {
 function mergeRecord(state, changes) {
   const referralId = changes.referral.id;
   const stored = findRecord(original(state), referralId);
-  const referral =
-    stored && isOlder(changes.referral, stored.referral)
-      ? stored.referral
-      : { ...stored?.referral, ...changes.referral };
-  // Older metadata is still better than none.
-  if (referral === stored?.referral && isRecordComplete(stored)) {
+  const isStale = stored && isOlder(changes.referral, stored.referral);
+  // A stale response still fills in the details and metadata that a summary lacks.
+  if (isStale && isRecordComplete(stored)) {
     return;
   }
 
+  const referral = isStale
+    ? { ...changes.referral, ...stored.referral }
+    : { ...stored?.referral, ...changes.referral };
   const record = { ...stored, ...changes, referral };
   for (const property of Object.keys(stored ?? {})) {
     if (isEqual(record[property], stored[property])) {
