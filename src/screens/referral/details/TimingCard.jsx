@@ -18,54 +18,50 @@ import {
   formatTimerTitle,
 } from './timingText';
 
-const getTitleColor = (state, tone) =>
-  state === 'ok' ? colors.text : tones[tone].foreground;
-
-function TimerRow({ timer }) {
-  const state = useTimeValue(now => getTimerState(timer, now));
-  const title = useTimeValue(now => formatTimerTitle(timer, now));
-  const { icon, tone } = RESPONSE_TIMER_STATES[state];
+/** `getState` and `formatTitle` take the current time. `states` has each state's icon and tone. */
+function CountdownRow({ states, getState, formatTitle, captions }) {
+  const state = useTimeValue(getState);
+  const title = useTimeValue(formatTitle);
+  const { icon, tone } = states[state];
   return (
     <CardHeading
       icon={icon}
       tone={tone}
       title={title}
-      titleColor={getTitleColor(state, tone)}
-      captions={['Assign it or start the review to stop the timer.']}
-    />
-  );
-}
-
-function DeadlineRow({ deadline }) {
-  const state = useTimeValue(now => getDeadlineState(deadline, now));
-  const title = useTimeValue(now => formatDeadlineTitle(deadline, now));
-  const { icon, tone } = DEADLINE_STATES[state];
-  return (
-    <CardHeading
-      icon={icon}
-      tone={tone}
-      title={title}
-      titleColor={getTitleColor(state, tone)}
-      captions={[
-        `Due ${formatDueTime(deadline)}`,
-        DEADLINE_BASES[deadline.basis].label,
-      ]}
+      titleColor={state === 'ok' ? colors.text : tones[tone].foreground}
+      captions={captions}
     />
   );
 }
 
 /** The response timer and the initial assessment deadline, where they apply. */
-export function TimingCard({
-  referral: { responseTimer, assessmentDeadline },
-}) {
-  if (!responseTimer && !assessmentDeadline) {
+export function TimingCard({ referral }) {
+  const { responseTimer: timer, assessmentDeadline: deadline } = referral;
+  if (!timer && !deadline) {
     return null;
   }
   return (
     <Card style={cardStyles.stack}>
       <DividedList>
-        {responseTimer && <TimerRow timer={responseTimer} />}
-        {assessmentDeadline && <DeadlineRow deadline={assessmentDeadline} />}
+        {timer && (
+          <CountdownRow
+            states={RESPONSE_TIMER_STATES}
+            getState={now => getTimerState(timer, now)}
+            formatTitle={now => formatTimerTitle(timer, now)}
+            captions={['Assign it or start the review to stop the timer.']}
+          />
+        )}
+        {deadline && (
+          <CountdownRow
+            states={DEADLINE_STATES}
+            getState={now => getDeadlineState(deadline, now)}
+            formatTitle={now => formatDeadlineTitle(deadline, now)}
+            captions={[
+              `Due ${formatDueTime(deadline)}`,
+              DEADLINE_BASES[deadline.basis].label,
+            ]}
+          />
+        )}
       </DividedList>
     </Card>
   );
