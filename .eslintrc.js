@@ -14,7 +14,6 @@ const NATIVE_LIBRARY_IMPORTS = {
     '@notifee/react-native',
     '@react-native-community/blur',
     '@react-native-community/datetimepicker',
-    '@react-native-community/image-editor',
     '@react-native-documents/picker',
     'react-native-biometrics',
     'react-native-blob-util',

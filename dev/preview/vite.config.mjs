@@ -1,4 +1,5 @@
 import { defineConfig } from 'vite';
+import { createApiProxy } from './createApiProxy.mjs';
 import { createWorkletsPlugin } from './workletsPlugin.mjs';
 
 // Libraries ship their browser implementations as `.web.*` files.
@@ -33,6 +34,7 @@ export default defineConfig(({ mode }) => {
         transform: { define },
       },
     },
+    server: { proxy: createApiProxy(process.env.API_URL) },
     build: { reportCompressedSize: false, rolldownOptions: { moduleTypes } },
   };
 });

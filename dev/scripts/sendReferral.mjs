@@ -6,12 +6,12 @@ import {
 } from '../seed/generateReferral.mjs';
 import { createRandom } from '../seed/random.mjs';
 import { loadState } from '../stack/developmentData.mjs';
+import { isReachable } from '../stack/network.mjs';
 import { runScript, SetupError } from '../stack/setupError.mjs';
 
 runScript(async () => {
   const { apiUrl, apiKey } = await loadState();
-  const health = apiKey && (await fetch(`${apiUrl}/health`).catch(() => null));
-  if (!health?.ok) {
+  if (!apiKey || !(await isReachable(`${apiUrl}/health`))) {
     throw new SetupError(
       'The development API is not running. Start it with "npm run dev".',
     );

@@ -8,7 +8,7 @@ import {
   MEDIA_DIRECTORY,
   saveState,
 } from '../stack/developmentData.mjs';
-import { LOOPBACK_HOST, probePort } from '../stack/network.mjs';
+import { LOOPBACK_HOST, probePort, waitForServer } from '../stack/network.mjs';
 import { PROJECT_DIRECTORY, REACT_NATIVE_CLI_PATH } from '../stack/paths.mjs';
 import { startPreview } from '../stack/preview.mjs';
 import { runScript, SetupError } from '../stack/setupError.mjs';
@@ -41,7 +41,10 @@ async function seedOnce(backend, state) {
   let { apiKey } = state;
   if (!(await isSeeded(backend))) {
     await saveState({ ...state, apiKey: undefined });
-    printOutput('seed', 'Creating the sample agencies');
+    printOutput(
+      'seed',
+      'Creating the sample agencies, signed in as each member',
+    );
     ({ apiKey } = await seedDatabase(backend));
   } else if (!apiKey) {
     throw new SetupError(
@@ -110,17 +113,22 @@ runScript(async () => {
     extraUvicornArgs: ['--reload', '--reload-dir=porchlight'],
     onOutput: printOutput,
   });
+  const preview = startPreview({
+    apiUrl: backend.apiUrl,
+    port: previewPort,
+    onOutput: printOutput,
+  });
   const metro = startMetro(metroPort);
   await seedOnce(backend, state);
   startWorker();
-  const { previewUrl } = await startPreview({
-    apiUrl: backend.apiUrl,
-    port: previewPort,
-  });
+  const previewUrl = `http://${LOOPBACK_HOST}:${previewPort}`;
+  await waitForServer(preview, previewUrl);
   printSummary({ backend, previewUrl, metroPort });
 
   const exitedName = await Promise.race(
-    [...processes, metro].map(({ name, exited }) => exited.then(() => name)),
+    [...processes, metro, preview].map(({ name, exited }) =>
+      exited.then(() => name),
+    ),
   );
   throw new SetupError(
     `The ${exitedName} process exited. Its output is above.`,

@@ -1,12 +1,12 @@
 import { addDays, isWeekend, set, subDays } from 'date-fns';
-import { CANCEL_REASONS, DECLINE_REASONS } from './catalog.mjs';
+import { CANCEL_REASONS, DECLINE_REASONS, LAST_NAMES } from './catalog.mjs';
 import { createScenario } from './createScenario.mjs';
 import { createOrders } from './documents.mjs';
 import { formatDate } from './generateReferral.mjs';
 import { createRandom } from './random.mjs';
 
 const CLOSED_REFERRAL_COUNT = 56;
-const HISTORY_DAYS = 88;
+const HISTORY_DAYS = 87;
 
 const ADMITTED = ['accepted', 'scheduled', 'admitted'];
 const DECLINED = ['declined'];
@@ -29,14 +29,14 @@ const CLOSED_PATHS = [
 const OPEN_REFERRALS = [
   { daysAgo: 2, statuses: [] },
   { daysAgo: 2, statuses: ['pending_info'] },
-  { daysAgo: 2, statuses: ['accepted'] },
-  { daysAgo: 2, statuses: ['accepted', 'scheduled'] },
-  { daysAgo: 3, statuses: [] },
-  { daysAgo: 3, statuses: ['pending_info'] },
   { daysAgo: 3, statuses: ['accepted'] },
-  { daysAgo: 3, statuses: ['accepted', 'scheduled'] },
   { daysAgo: 4, statuses: ['accepted', 'scheduled'] },
-  { daysAgo: 5, statuses: ['pending_info', 'in_review', 'accepted'] },
+  { daysAgo: 3, statuses: [] },
+  { daysAgo: 6, statuses: ['pending_info'] },
+  { daysAgo: 5, statuses: ['accepted'] },
+  { daysAgo: 7, statuses: ['accepted', 'scheduled'] },
+  { daysAgo: 8, statuses: ['accepted', 'scheduled'] },
+  { daysAgo: 9, statuses: ['pending_info', 'in_review', 'accepted'] },
 ];
 
 const FIRST_ACTION_MINUTES = [3, 5, 7, 8, 10, 12, 14, 17, 21, 26, 38, 64];
@@ -47,8 +47,8 @@ const REASONS_BY_STATUS = {
 
 function planClosedReferral(index, now) {
   // The exponent concentrates referrals in recent weeks, as for a growing agency.
-  const fraction = (index / CLOSED_REFERRAL_COUNT) ** 1.6;
-  const daysAgo = 3 + Math.round(fraction * (HISTORY_DAYS - 3));
+  const fraction = (index / CLOSED_REFERRAL_COUNT) ** 1.35;
+  const daysAgo = 4 + Math.round(fraction * (HISTORY_DAYS - 4));
   const skipsWeekend = isWeekend(subDays(now, daysAgo)) && index % 3 > 0;
   return {
     daysAgo: skipsWeekend ? daysAgo + 2 : daysAgo,
@@ -61,6 +61,7 @@ async function seedReferral(context, { daysAgo, statuses, isOpen }, index) {
   const { getInteger, pickItem } = createRandom(index);
   const scenario = await createScenario(context, {
     externalId: `R-${10460 - index * 3}`,
+    patientLast: LAST_NAMES[(index * 7) % LAST_NAMES.length],
     receivedAt: set(subDays(now, daysAgo), {
       hours: getInteger(8, 16),
       minutes: getInteger(0, 59),

@@ -5,6 +5,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 const POLL_INTERVAL_MS = 50;
+const SERVER_START_TIMEOUT_MS = 120000;
+
+export function isReachable(url) {
+  return fetch(url).then(
+    response => response.ok,
+    () => false,
+  );
+}
 
 /** Binds and releases `port` (0 for any free port) and returns its number. Rejects if it is in use. */
 export async function probePort(port) {
@@ -26,4 +34,17 @@ export async function waitUntil(getResult, { description, timeoutMs = 20000 }) {
     await sleep(POLL_INTERVAL_MS);
   }
   throw new Error(`Timed out after ${timeoutMs} ms waiting for ${description}`);
+}
+
+/** Waits until `url`, which the process `child` serves, responds successfully. */
+export function waitForServer(child, url) {
+  return waitUntil(
+    () => {
+      if (!child.isRunning()) {
+        throw new Error(`The ${child.name} process exited during startup`);
+      }
+      return isReachable(url);
+    },
+    { description: url, timeoutMs: SERVER_START_TIMEOUT_MS },
+  );
 }

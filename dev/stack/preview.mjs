@@ -1,48 +1,42 @@
 import path from 'node:path';
-import { build, createServer, preview } from 'vite';
+import { build, preview } from 'vite';
+import { createApiProxy } from '../preview/createApiProxy.mjs';
 import { LOOPBACK_HOST } from './network.mjs';
 import { PROJECT_DIRECTORY } from './paths.mjs';
+import { startProcess } from './startProcess.mjs';
 
-const BASE_CONFIG = {
-  configFile: path.join(PROJECT_DIRECTORY, 'dev/preview/vite.config.mjs'),
-  logLevel: 'warn',
-};
+const CONFIG_PATH = path.join(PROJECT_DIRECTORY, 'dev/preview/vite.config.mjs');
+const VITE_CLI_PATH = path.join(
+  PROJECT_DIRECTORY,
+  'node_modules/vite/bin/vite.js',
+);
 
-function createServerOptions({ apiUrl, port }) {
-  return {
-    host: LOOPBACK_HOST,
-    port,
-    strictPort: true,
-    proxy: {
-      '/api': {
-        target: apiUrl,
-        ws: true,
-        rewrite: requestPath => requestPath.replace(/^\/api/, ''),
-      },
-    },
-  };
-}
-
-function describeServer(server) {
-  return {
-    previewUrl: `http://${LOOPBACK_HOST}:${server.httpServer.address().port}`,
-    stop: () => server.close(),
-  };
-}
-
-/** Serves the preview from source and reloads it on changes. */
-export async function startPreview({ apiUrl, port }) {
-  const server = await createServer({
-    ...BASE_CONFIG,
-    server: createServerOptions({ apiUrl, port }),
+/**
+ * Serves the preview from source and reloads it on changes. It runs as a child process because
+ * its Babel transforms would block the mail sink's event loop.
+ */
+export function startPreview({ apiUrl, port, onOutput }) {
+  return startProcess({
+    name: 'preview',
+    command: process.execPath,
+    args: [
+      VITE_CLI_PATH,
+      `--config=${CONFIG_PATH}`,
+      `--host=${LOOPBACK_HOST}`,
+      `--port=${port}`,
+      '--strictPort',
+      '--logLevel=warn',
+    ],
+    cwd: PROJECT_DIRECTORY,
+    env: { API_URL: apiUrl },
+    onOutput,
   });
-  return describeServer(await server.listen());
 }
 
 /** Bundles the preview. Unlike the development server, a bundle never reloads during a test. */
 export async function buildPreview(outputDirectory) {
   await build({
-    ...BASE_CONFIG,
+    configFile: CONFIG_PATH,
     logLevel: 'error',
     build: { outDir: outputDirectory, minify: false },
   });
@@ -51,10 +45,13 @@ export async function buildPreview(outputDirectory) {
 /** Serves the output of `buildPreview` on a free port. */
 export async function serveBuiltPreview({ apiUrl, outputDirectory }) {
   const server = await preview({
-    ...BASE_CONFIG,
+    configFile: CONFIG_PATH,
     logLevel: 'silent',
     build: { outDir: outputDirectory },
-    preview: createServerOptions({ apiUrl, port: 0 }),
+    preview: { host: LOOPBACK_HOST, port: 0, proxy: createApiProxy(apiUrl) },
   });
-  return describeServer(server);
+  return {
+    previewUrl: `http://${LOOPBACK_HOST}:${server.httpServer.address().port}`,
+    stop: () => server.close(),
+  };
 }

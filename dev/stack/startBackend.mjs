@@ -1,14 +1,12 @@
 import { mkdir } from 'node:fs/promises';
 import { startMailSink } from '../mail/startMailSink.mjs';
 import { ensureDatabase } from './database.mjs';
-import { LOOPBACK_HOST, probePort, waitUntil } from './network.mjs';
+import { LOOPBACK_HOST, probePort, waitForServer } from './network.mjs';
 import {
   checkVirtualEnvironment,
   runPythonModule,
   startPythonModule,
 } from './python.mjs';
-
-const API_START_TIMEOUT_MS = 120000;
 
 /**
  * The addresses and server settings of a running backend. It is plain JSON, so it can be passed
@@ -16,19 +14,6 @@ const API_START_TIMEOUT_MS = 120000;
  *
  * @typedef {{apiUrl: string, mailboxUrl: string, settings: Record<string, string>}} Backend
  */
-
-function waitForApi(api, apiUrl) {
-  return waitUntil(
-    async () => {
-      if (!api.isRunning()) {
-        throw new Error('The API process exited during startup');
-      }
-      const response = await fetch(`${apiUrl}/health`).catch(() => null);
-      return response?.ok;
-    },
-    { description: `${apiUrl}/health`, timeoutMs: API_START_TIMEOUT_MS },
-  );
-}
 
 /**
  * Creates and migrates the database, then starts the mail sink and the API. A port of 0 selects
@@ -78,7 +63,7 @@ export async function startBackend({
     settings,
     onOutput,
   });
-  await waitForApi(api, apiUrl);
+  await waitForServer(api, `${apiUrl}/health`);
 
   const processes = [api];
   return {
