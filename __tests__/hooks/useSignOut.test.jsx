@@ -1,0 +1,46 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { Button } from '../../src/components/common';
+import { useSignOut } from '../../src/hooks/useSignOut';
+import { createTestRuntime } from '../support/createTestRuntime';
+import { addScanPage, queueDocument } from '../support/documents';
+import { buildId } from '../support/factories';
+import { renderScreen } from '../support/renderWithProviders';
+
+function SignOutButton() {
+  return <Button label="Leave" onPress={useSignOut()} />;
+}
+
+const pressButton = name =>
+  userEvent.press(screen.getByRole('button', { name }));
+
+let runtime;
+
+beforeEach(async () => {
+  runtime = await createTestRuntime({ isOnline: false });
+  await queueDocument(runtime, { referralId: buildId() });
+  addScanPage(runtime, buildId());
+  addScanPage(runtime, buildId());
+  await renderScreen(SignOutButton, runtime);
+  await pressButton('Leave');
+});
+
+test('states the count of waiting files and unsaved scan pages', () => {
+  expect(
+    screen.getByText(
+      /1 file waiting to upload and 2 unsaved scan pages will be deleted/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('confirming deletes them', async () => {
+  await pressButton('Delete and sign out');
+
+  expect(await runtime.device.files.listFileNames()).toEqual([]);
+});
+
+test('canceling keeps them', async () => {
+  await pressButton('Cancel');
+
+  expect(await runtime.device.files.listFileNames()).toHaveLength(5);
+});
