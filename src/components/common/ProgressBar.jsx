@@ -1,9 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, tones } from '../../theme';
+import { colors, radii, tones } from '../../theme';
 
-/** `progress` is a ratio from 0 to 1. */
+const PALETTES = {
+  ...tones,
+  canvas: { foreground: colors.textInverse, background: colors.inverseMuted },
+};
+
+/** `progress` is a ratio from 0 to 1. The `canvas` tone is for a black screen. */
 export function ProgressBar({ progress, label, tone = 'primary', style }) {
-  const { foreground, background } = tones[tone];
+  const { foreground, background } = PALETTES[tone];
   const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
   return (
     <View

@@ -11,7 +11,7 @@ import {
 } from '../../../components/common';
 import { DOCUMENT_TYPES, UPLOAD_STATES } from '../../../constants/labels';
 import { selectMemberName } from '../../../store/membersSlice';
-import { colors, spacing } from '../../../theme';
+import { colors, sizes, spacing } from '../../../theme';
 import { formatDateTime } from '../../../utils/formatDate';
 import { formatCount, formatFileSize } from '../../../utils/formatNumber';
 import { DocumentThumbnail } from './Thumbnail';
@@ -50,11 +50,11 @@ export function DocumentCard({ item, onChangeType }) {
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
-      <View style={styles.row}>
+      <View>
         <Pressable onPress={openViewer} style={styles.summary}>
           <DocumentThumbnail item={item} />
           <View style={styles.text}>
-            <Text variant="rowTitle" numberOfLines={2}>
+            <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
               {name}
             </Text>
             <Text variant="caption" color={colors.textSecondary}>
@@ -71,9 +71,9 @@ export function DocumentCard({ item, onChangeType }) {
         </Pressable>
         {uploadState !== 'failed' && (
           <IconButton
-            icon={id ? 'tag-edit-outline' : 'trash-can-outline'}
+            icon={id ? 'pencil-outline' : 'trash-can-outline'}
             label={id ? `Change type of ${name}` : `Remove ${name}`}
-            size={22}
+            size={20}
             color={colors.textSecondary}
             onPress={id ? onChangeType : confirmRemoval}
             style={styles.action}
@@ -87,14 +87,14 @@ export function DocumentCard({ item, onChangeType }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  summary: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  summary: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: 1 },
+  name: { marginRight: sizes.touchTarget - spacing.md },
   pills: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.xs,
     marginTop: spacing.xs,
   },
-  action: { marginTop: -spacing.sm, marginRight: -spacing.sm },
+  action: { position: 'absolute', top: -spacing.md, right: -spacing.md },
 });

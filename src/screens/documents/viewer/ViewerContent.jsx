@@ -51,7 +51,7 @@ function DownloadedPages({ item, ...pageProps }) {
   return (
     <ViewerMessage icon="file-download-outline" title="Downloading">
       <View style={styles.progress}>
-        <ProgressBar progress={progress} label="Downloading" />
+        <ProgressBar progress={progress} label="Downloading" tone="canvas" />
         <Text variant="caption" color={colors.textInverse} align="center">
           {`${formatPercent(progress)} of ${formatFileSize(item.sizeBytes)}`}
         </Text>
