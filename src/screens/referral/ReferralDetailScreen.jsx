@@ -32,7 +32,7 @@ export function ReferralDetailScreen({ navigation, route }) {
             icon="eye-off-outline"
             tone="neutral"
             title="This referral is no longer available"
-            message="It may have moved to a branch that you can't see."
+            message="It may have moved to another branch."
             action={{ label: 'Go back', onPress: navigation.goBack }}
           />
         ) : (

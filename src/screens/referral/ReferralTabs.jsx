@@ -16,6 +16,7 @@ export function ReferralTabs({ record, selectedKey, onSelect }) {
     { key: 'flags', label: 'Flags', count: openFlagCount },
     { key: 'documents', label: 'Documents', count: documentCount },
     { key: 'emails', label: 'Emails', count: emails?.length },
+    { key: 'chat', label: 'Chat', count: referral.unreadCount, isUnread: true },
   ];
   return (
     <ScrollableTabs tabs={tabs} selectedKey={selectedKey} onSelect={onSelect} />

@@ -20,6 +20,7 @@ export function ReferralView({ record, recordLoad }) {
   const { isScrolled, handleScroll } = useCollapseOnScroll(tab, summaryHeight);
   const isCollapsed = isScrolled || tab === 'chat';
   const openStatusSheet = () => setIsStatusSheetVisible(true);
+  const openChat = () => selectTab('chat');
 
   function selectTab(key) {
     navigation.setParams({
@@ -36,6 +37,7 @@ export function ReferralView({ record, recordLoad }) {
         isCollapsed={isCollapsed}
         onBack={navigation.goBack}
         onChangeStatus={openStatusSheet}
+        onOpenChat={openChat}
       />
       <OfflineBanner />
       <CollapsibleSummary
@@ -51,7 +53,7 @@ export function ReferralView({ record, recordLoad }) {
         record={record}
         recordLoad={recordLoad}
         onScroll={handleScroll}
-        onSelectTab={selectTab}
+        onOpenChat={openChat}
       />
       <ChangeStatusSheet
         referral={referral}

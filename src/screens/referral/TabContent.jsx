@@ -1,5 +1,8 @@
+import { useRoute } from '@react-navigation/native';
+
 import { ScrollContent } from '../../components/common';
 import { isRecordComplete } from '../../store/referrals/recordsSlice';
+import { ChatTab } from '../chat/ChatTab';
 import { DocumentsTab } from '../documents/DocumentsTab';
 import { DetailsTab } from './details/DetailsTab';
 import { EligibilityTab } from './eligibility/EligibilityTab';
@@ -10,10 +13,19 @@ import { useRelatedLoads } from './useRelatedLoads';
 
 const SCROLL_THROTTLE_MS = 32;
 
-export function TabContent({ tab, record, recordLoad, onScroll, onSelectTab }) {
+export function TabContent({ tab, record, recordLoad, onScroll, onOpenChat }) {
   const { timelineLoad, emailsLoad } = useRelatedLoads(record);
+  const { messageId } = useRoute().params;
   const isComplete = isRecordComplete(record);
 
+  if (tab === 'chat') {
+    return (
+      <ChatTab
+        referralId={record.referral.id}
+        targetMessage={messageId ? { id: messageId } : undefined}
+      />
+    );
+  }
   return (
     <ScrollContent
       key={tab}
@@ -24,7 +36,7 @@ export function TabContent({ tab, record, recordLoad, onScroll, onSelectTab }) {
         <DetailsTab
           record={record}
           timelineLoad={timelineLoad}
-          onOpenChat={() => onSelectTab('chat')}
+          onOpenChat={onOpenChat}
         />
       )}
       {isComplete && tab === 'eligibility' && (

@@ -37,7 +37,7 @@ export function FlagsTab({ record: { referral, flags } }) {
         <EmptyState
           icon="flag-outline"
           title="No flags"
-          message="Flag missing documents, a payer issue or a clinical concern so that the whole team sees it."
+          message="Flag missing documents, a payer issue or a clinical concern for the team."
           action={addButtonProps}
         />
       ) : (

@@ -1,6 +1,7 @@
 import { Button, StackHeader } from '../../../components/common';
 import { REFERRAL_STATUSES } from '../../../constants/labels';
 import { formatPatientName } from '../../../utils/formatName';
+import { ChatButton } from './ChatButton';
 
 /** While the summary card is collapsed, the header carries its name, status and action. */
 export function ReferralHeader({
@@ -8,9 +9,18 @@ export function ReferralHeader({
   isCollapsed,
   onBack,
   onChangeStatus,
+  onOpenChat,
 }) {
   if (!isCollapsed) {
-    return <StackHeader title="Referral" onBack={onBack} />;
+    return (
+      <StackHeader
+        title="Referral"
+        onBack={onBack}
+        actions={
+          <ChatButton unreadCount={referral.unreadCount} onPress={onOpenChat} />
+        }
+      />
+    );
   }
   return (
     <StackHeader
