@@ -1,9 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSelector } from 'react-redux';
 
 import { Icon, TabBar } from '../components/common';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { selectUnreadNotificationCount } from '../store/notifications/notificationsSlice';
+import { useNotificationLinks } from './useNotificationLinks';
 
 const Tabs = createBottomTabNavigator();
 
@@ -21,6 +25,9 @@ function createIconRenderer(iconName) {
 }
 
 export function MainTabs() {
+  const unreadCount = useSelector(selectUnreadNotificationCount);
+  useNotificationLinks();
+
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
@@ -30,6 +37,14 @@ export function MainTabs() {
         name="Inbox"
         component={InboxScreen}
         options={{ tabBarIcon: createIconRenderer('inbox') }}
+      />
+      <Tabs.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={{
+          tabBarIcon: createIconRenderer('bell'),
+          tabBarBadge: unreadCount,
+        }}
       />
       <Tabs.Screen
         name="Insights"

@@ -5,6 +5,11 @@ import { startAppStateMonitor } from './appStateMonitor';
 import { startOutbox } from './chat/outbox';
 import { startThreadSync } from './chat/threadSync';
 import { startConnectivity } from './connectivity';
+import { startNotificationSync } from './push/notificationSync';
+import { startPressListener } from './push/pressListener';
+import { startPushRegistration } from './push/pushRegistration';
+import { startReadTracker } from './push/readTracker';
+import { startSystemNotifications } from './push/systemNotifications';
 import { startAccessMonitor } from './session/accessMonitor';
 import { startSessionTimers } from './session/sessionTimers';
 import { startSocketConnection } from './socketConnection';
@@ -24,6 +29,7 @@ const APP_SERVICES = [
   startScanRecovery,
   startFileSweep,
   startUploadReminder,
+  startPressListener,
 ];
 
 /** Run while a session is active, also behind the lock. */
@@ -34,6 +40,10 @@ const SESSION_SERVICES = [
   startThreadSync,
   startOutbox,
   startUploadQueue,
+  startNotificationSync,
+  startReadTracker,
+  startPushRegistration,
+  startSystemNotifications,
 ];
 
 /** @param {import('../createRuntime').Runtime} runtime */

@@ -7,6 +7,13 @@ import { thumbnailsReducer } from './documents/thumbnailsSlice';
 import { lockReducer } from './lockSlice';
 import { membersReducer } from './membersSlice';
 import {
+  notificationsReducer,
+  selectStoredNotifications,
+} from './notifications/notificationsSlice';
+import { openReferralReducer } from './notifications/openReferralSlice';
+import { pendingLinkReducer } from './notifications/pendingLinkSlice';
+import { pushReducer } from './notifications/pushSlice';
+import {
   emailBodiesReducer,
   selectStoredBodies,
 } from './referrals/emailBodiesSlice';
@@ -86,6 +93,18 @@ export const SLICES = {
     lifetime: 'session',
     persist: { version: 1 },
   },
+  notifications: {
+    reducer: notificationsReducer,
+    lifetime: 'session',
+    persist: { version: 1, selectStored: selectStoredNotifications },
+  },
+  openReferral: { reducer: openReferralReducer, lifetime: 'session' },
+  pendingLink: {
+    reducer: pendingLinkReducer,
+    lifetime: 'account',
+    persist: { version: 1 },
+  },
+  push: { reducer: pushReducer, lifetime: 'account', persist: { version: 1 } },
   thumbnails: { reducer: thumbnailsReducer, lifetime: 'session' },
   uploadQueue: {
     reducer: uploadQueueReducer,

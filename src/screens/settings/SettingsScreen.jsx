@@ -18,6 +18,7 @@ import { lockedManually } from '../../store/lockSlice';
 import { selectUserBranches } from '../../store/session/selectUserBranches';
 import { selectAgency } from '../../store/session/sessionSlice';
 import { colors } from '../../theme';
+import { NotificationSettings } from './NotificationSettings';
 import { ProfileCard } from './ProfileCard';
 
 export function SettingsScreen() {
@@ -43,6 +44,7 @@ export function SettingsScreen() {
             subtitle={branches.length === 1 ? 'Your branch' : 'Your branches'}
           />
         </SettingsGroup>
+        <NotificationSettings />
         <SettingsGroup
           title="Security"
           footer="Porchlight locks when it opens and after 5 minutes away. You're signed out after 30 idle minutes."
