@@ -12,7 +12,17 @@ export const verifyCode = (client, { email, code }) =>
 
 export const reportActivity = client => client.post('/auth/activity');
 
-export const signOut = client => client.postDetached('/auth/sign-out');
+/** Deletes `pushToken` first, because that request needs the session. */
+export async function signOut(client, pushToken) {
+  const sendRequest = client.createDetachedSender();
+  try {
+    if (pushToken) {
+      await sendRequest('delete', `/me/push-tokens/${pushToken}`);
+    }
+  } finally {
+    await sendRequest('post', '/auth/sign-out');
+  }
+}
 
 /** @returns {Promise<Schemas['MeResponse']>} */
 export const getAccount = (client, options) => client.get('/me', options);

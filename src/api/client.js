@@ -141,9 +141,12 @@ export function createApiClient({ baseUrl, adapter }) {
       cancelRequests();
       token = nextToken;
     },
-    /** Outlives `setToken(null)`, for telling the server about a sign-out that is already wiped. */
-    postDetached: path =>
-      http.post(`${baseUrl}${path}`, undefined, { headers: buildHeaders({}) }),
+    /** The sender outlives `setToken(null)`, for telling the server about a sign-out that is already wiped. */
+    createDetachedSender() {
+      const headers = buildHeaders({});
+      return (method, path) =>
+        http.request({ method, url: `${baseUrl}${path}`, headers });
+    },
   };
 }
 

@@ -33,11 +33,13 @@ async def list_notifications(
 async def mark_notifications_read(
     db: DbSession, user: CurrentUser, body: MarkNotificationsReadRequest
 ) -> UnreadCountResponse:
-    """Mark the given notifications read, or those of one referral, or all."""
+    """Mark the caller's notifications that match the body read."""
     conditions: list[ColumnElement[bool]] = []
     if body.ids is not None:
         conditions.append(Notification.id.in_(body.ids))
     if body.referral_id is not None:
         conditions.append(Notification.referral_id == body.referral_id)
+    if body.kinds is not None:
+        conditions.append(Notification.kind.in_(body.kinds))
     await service.mark_notifications_read(db, *conditions, user=user)
     return UnreadCountResponse(unread_count=await service.count_unread_notifications(db, user=user))

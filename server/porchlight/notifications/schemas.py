@@ -47,6 +47,7 @@ class MarkNotificationsReadRequest(Schema):
 
     ids: Annotated[list[UUID], Field(max_length=MAX_PAGE_SIZE)] | None = None
     referral_id: UUID | None = None
+    kinds: set[NotificationKind] | None = None
 
 
 class UnreadCountResponse(Schema):

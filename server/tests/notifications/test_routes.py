@@ -111,6 +111,15 @@ async def test_mark_by_referral_leaves_the_others_unread(
     assert await fetch_unread_ids(client) == [str(other.id)]
 
 
+@pytest.mark.parametrize(("kind", "expected_count"), [("new_referral", 0), ("reply", 1)])
+async def test_mark_by_kind_selects_only_that_kind(
+    client, create_notification, kind, expected_count
+):
+    await create_notification()
+
+    assert await mark_read(client, kinds=[kind]) == {"unreadCount": expected_count}
+
+
 @pytest.mark.parametrize(("body", "expected_count"), [({}, 0), ({"ids": []}, 2)])
 async def test_only_an_empty_body_marks_all(client, create_notification, body, expected_count):
     await create_notification()

@@ -13,6 +13,7 @@ import {
   ListSkeleton,
 } from '../../components/common';
 import { getErrorMessage } from '../../constants/errorMessages';
+import { buildReferralParams } from '../../navigation/buildReferralParams';
 import { selectIsOnline } from '../../store/appStatusSlice';
 import {
   notificationsRead,
@@ -29,11 +30,6 @@ import { NotificationCard } from './NotificationCard';
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: 24 };
 
 const getCardKey = notification => notification.id;
-
-const buildRouteParams = ({ referralId, messageId, messageSequence }) =>
-  messageId
-    ? { referralId, tab: 'chat', messageId, messageSequence }
-    : { referralId };
 
 export function NotificationList() {
   const dispatch = useDispatch();
@@ -52,7 +48,7 @@ export function NotificationList() {
       if (!notification.isRead) {
         dispatch(notificationsRead([notification.id]));
       }
-      navigation.navigate('ReferralDetail', buildRouteParams(notification));
+      navigation.navigate('ReferralDetail', buildReferralParams(notification));
     },
     [dispatch, navigation],
   );

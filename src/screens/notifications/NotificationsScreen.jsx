@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { OfflineBanner } from '../../components/app/OfflineBanner';
 import { Button, Screen, TabHeader } from '../../components/common';
 import { useAction } from '../../hooks/useAction';
-import { selectIsOnline } from '../../store/appStatusSlice';
+import { useOfflineProps } from '../../hooks/useOfflineProps';
 import { selectNotificationList } from '../../store/notifications/notificationsSlice';
 import { markAllNotificationsRead } from '../../store/notifications/notificationThunks';
 import { formatNumber } from '../../utils/formatNumber';
@@ -18,7 +18,7 @@ function formatSubtitle({ unreadCount, items }) {
 
 export function NotificationsScreen() {
   const list = useSelector(selectNotificationList);
-  const isOnline = useSelector(selectIsOnline);
+  const offlineProps = useOfflineProps('When online');
   const { runAction, isPending } = useAction();
 
   return (
@@ -27,13 +27,13 @@ export function NotificationsScreen() {
         title="Notifications"
         subtitle={formatSubtitle(list)}
         actions={
-          list.unreadCount > 0 &&
-          isOnline && (
+          list.unreadCount > 0 && (
             <Button
               label="Mark all read"
               variant="text"
               isCompact
               isPending={isPending}
+              {...offlineProps}
               onPress={() => runAction(markAllNotificationsRead())}
             />
           )

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { threadRead } from '../chat/threadsSlice';
 import { referralsRemoved } from '../referrals/recordsSlice';
 
 export const STORED_NOTIFICATION_LIMIT = 50;
@@ -76,8 +77,10 @@ const notificationsSlice = createSlice({
       state.unreadCount = 0;
       state.revision += 1;
     },
-    /** The server marks a thread's replies and mentions read together with its messages. */
-    threadRead(state, { payload }) {
+  },
+  extraReducers: builder => {
+    // The server marks a thread's replies and mentions read together with its messages.
+    builder.addCase(threadRead, (state, { payload }) => {
       markItemsRead(
         state,
         ({ referralId, messageSequence }) =>
@@ -90,9 +93,7 @@ const notificationsSlice = createSlice({
         state.unreadCount = payload.unreadNotificationCount;
       }
       state.revision += 1;
-    },
-  },
-  extraReducers: builder => {
+    });
     builder.addCase(referralsRemoved, (state, { payload: referralIds }) => {
       if (referralIds.length > 0) {
         const isRemoved = item => referralIds.includes(item.referralId);
@@ -107,9 +108,6 @@ const notificationsSlice = createSlice({
     selectNotifications: state => state.items,
     selectUnreadNotificationCount: state => state.unreadCount,
     selectUnsentReadIds: state => state.unsentReadIds,
-    /** Undefined unless a loaded notification is about that message. */
-    selectMessageSequence: (state, messageId) =>
-      state.items.find(item => item.messageId === messageId)?.messageSequence,
   },
 });
 
@@ -121,14 +119,12 @@ export const {
   notificationsRead,
   readsConfirmed,
   allNotificationsRead,
-  threadRead,
 } = notificationsSlice.actions;
 export const {
   selectNotificationList,
   selectNotifications,
   selectUnreadNotificationCount,
   selectUnsentReadIds,
-  selectMessageSequence,
 } = notificationsSlice.selectors;
 
 /** Only the newest items are persisted, so `nextCursor` would skip the others after a launch. */

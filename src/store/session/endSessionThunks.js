@@ -1,5 +1,6 @@
 import * as accountApi from '../../api/account';
 import { accountCleared, sessionExpired } from '../accountActions';
+import { selectPushToken } from '../notifications/pushSlice';
 import { accessEnded, selectIsSignedIn } from './sessionSlice';
 
 export const TOKEN_ENTRY_NAME = 'sessionToken';
@@ -30,8 +31,8 @@ export const endAccess = () => async dispatch => {
 /** Wipes at once, offline too. A session that the server never hears about expires when idle. */
 export const signOut =
   () =>
-  async (dispatch, _getState, { client }) => {
-    accountApi.signOut(client).catch(() => {});
+  async (dispatch, getState, { client }) => {
+    accountApi.signOut(client, selectPushToken(getState())).catch(() => {});
     await dispatch(wipeAccount());
   };
 
