@@ -89,6 +89,27 @@ test.describe('with one referral', () => {
     await expect(page.getByText('0 of 5')).toBeVisible();
   });
 
+  test('drafts a chat message that lists the missing items', async ({
+    page,
+    agency,
+  }) => {
+    await agency.addDocument(referral, { type: 'face_sheet' });
+    await page.getByLabel('Face sheet, On file').waitFor();
+
+    await clickButton(page, 'Request missing items');
+
+    await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue(
+      [
+        'Still needed for admission:',
+        '• Patient contact',
+        '• Eligible payer',
+        '• Orders',
+        '• History and physical',
+        '• Face-to-face encounter',
+      ].join('\n'),
+    );
+  });
+
   test('shows eligibility when the platform sends it', async ({
     page,
     agency,
@@ -115,6 +136,25 @@ test.describe('with one referral', () => {
     await expect(page.getByText('Orders are <b>attached</b>.')).toBeVisible();
     await expect(page.getByRole('group', { name: 'Attachments' })).toHaveText(
       /orders\.pdf.*medications\.csv/,
+    );
+  });
+
+  test("opens an email's attachment in the viewer", async ({
+    page,
+    agency,
+  }) => {
+    await agency.addEmail(referral, {
+      attachments: [
+        { filename: 'orders.pdf', content: await createNumberedPdf(2) },
+      ],
+    });
+    await selectTab(page, 'Emails, 1');
+
+    await page.getByRole('button', { name: /orders\.pdf/ }).click();
+
+    await expect(page.getByTestId('pdf-page')).toHaveAttribute(
+      'data-page',
+      '1',
     );
   });
 

@@ -113,3 +113,20 @@ test('disables Change status offline, with the reason', async () => {
   expect(screen.getByRole('button', { name: 'Change status' })).toBeDisabled();
   expect(screen.getByText("Status can't be changed offline")).toBeOnTheScreen();
 });
+
+test('opens Chat from the header, which counts unread messages', async () => {
+  await openRecord(buildRecord({ referral: { unreadCount: 2 } }));
+
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Open chat, 2 unread' }),
+  );
+
+  expect(screen.getByRole('tab', { name: /^Chat/ })).toBeSelected();
+});
+
+test('collapses the summary on the Chat tab', async () => {
+  await openRecord(buildRecord(), { tab: 'chat' });
+
+  expect(screen.getByText('R-10482 · New')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Status: New')).toBeNull();
+});
