@@ -73,8 +73,9 @@ async def remove_member(db: AsyncSession, *, agency_id: UUID, email: str) -> Non
     if not user.active:
         return
     user.active = False
-    await db.execute(delete(SignInCode).filter_by(email=email))
+    # Sessions before codes, as in delete_expired_credentials, so that the two cannot deadlock.
     await db.execute(delete(UserSession).filter_by(user_id=user.id))
+    await db.execute(delete(SignInCode).filter_by(email=email))
     await db.execute(delete(PushToken).filter_by(user_id=user.id))
     await unassign_open_referrals(db, user=user, branch_ids=user.branch_ids)
     await publish_event(db, MemberRemoved(user_id=user.id))

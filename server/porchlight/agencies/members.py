@@ -6,7 +6,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from porchlight.agencies.models import User
+from porchlight.agencies.models import Branch, User
 from porchlight.agencies.schemas import UserResponse
 from porchlight.auth.errors import AccessEndedError
 from porchlight.pagination import Page, PageParams, fetch_page
@@ -24,6 +24,18 @@ async def lock_active_member(db: AsyncSession, user: User) -> None:
     """Make a removal of `user` wait for this transaction. Raises AccessEndedError if it is done."""
     if not await db.scalar(select(User.active).filter_by(id=user.id).with_for_update(read=True)):
         raise AccessEndedError
+
+
+async def lock_branch_members(db: AsyncSession, *, branch: Branch) -> list[UUID]:
+    """Return the IDs of the branch's active members, locked against removal and branch changes."""
+    user_ids = await db.scalars(
+        select(User.id)
+        .filter_by(agency_id=branch.agency_id, active=True)
+        .where(User.branch_ids.contains([branch.id]))
+        .order_by(User.id)
+        .with_for_update(read=True)
+    )
+    return list(user_ids)
 
 
 async def list_members(

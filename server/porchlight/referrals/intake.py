@@ -6,13 +6,14 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.agencies.branches import get_branch_by_code
+from porchlight.agencies.members import lock_branch_members
 from porchlight.agencies.models import Branch
 from porchlight.audit.models import AuditAction
 from porchlight.clock import get_current_time
 from porchlight.errors import NotFoundError
 from porchlight.notifications.triggers import notify_new_referral
 from porchlight.referrals.access import get_referral_by_external_id
-from porchlight.referrals.assignment import lock_member_branch_ids, set_assignee
+from porchlight.referrals.assignment import set_assignee
 from porchlight.referrals.changes import record_referral_change
 from porchlight.referrals.derived import set_derived_columns
 from porchlight.referrals.enums import ReferralStatus
@@ -32,7 +33,7 @@ async def save_referral(
     branch = await get_branch_by_code(db, agency_id=agency_id, code=request.branch_code)
     try:
         referral = await get_referral_by_external_id(
-            db, agency_id=agency_id, external_id=external_id, for_update=True
+            db, agency_id=agency_id, external_id=external_id
         )
     except NotFoundError:
         return await create_referral(db, external_id, branch=branch, request=request), True
@@ -63,6 +64,9 @@ async def update_referral(
     db: AsyncSession, referral: Referral, *, branch: Branch, request: ReferralRequest
 ) -> None:
     previous_branch_id = referral.branch_id if referral.branch_id != branch.id else None
+    # Members are locked before the referral, in the same order as a member's removal.
+    member_ids = await lock_branch_members(db, branch=branch) if previous_branch_id else []
+    await db.refresh(referral, with_for_update={"key_share": True})
     apply_request(referral, branch=branch, request=request)
     if not db.is_modified(referral):
         return
@@ -75,10 +79,10 @@ async def update_referral(
         user_id=None,
         previous_branch_id=previous_branch_id,
     )
-    if previous_branch_id and referral.assignee_id:
-        assignee_branch_ids = await lock_member_branch_ids(db, user_id=referral.assignee_id)
-        if branch.id not in assignee_branch_ids:
-            await set_assignee(db, referral, assignee_id=None, by_user_id=None)
+    if previous_branch_id is None:
+        return
+    if referral.assignee_id and referral.assignee_id not in member_ids:
+        await set_assignee(db, referral, assignee_id=None, by_user_id=None)
 
 
 def apply_request(referral: Referral, *, branch: Branch, request: ReferralRequest) -> None:

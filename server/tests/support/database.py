@@ -9,13 +9,15 @@ from urllib.parse import urlsplit
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event, select
+from sqlalchemy import event, select, text
 
 from porchlight.audit.models import AuditEvent
 from porchlight.database import connect_database, create_engine, create_session_factory
 from porchlight.metadata import metadata
 from porchlight.realtime.events import CHANNEL, parse_event
 from tests.support.paths import SERVER_DIRECTORY
+
+LOCK_WAIT_TIMEOUT_SECONDS = 20
 
 
 def replace_database_name(database_url, name):
@@ -130,3 +132,18 @@ async def fetch_events(database_url):
 
     yield fetch
     await connection.close()
+
+
+@pytest.fixture
+def wait_until_blocking(db):
+    """Wait until another connection is waiting for a lock that `db` holds."""
+    is_blocking = text(
+        "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+    )
+
+    async def wait():
+        async with asyncio.timeout(LOCK_WAIT_TIMEOUT_SECONDS):
+            while not await db.scalar(is_blocking):
+                pass
+
+    return wait
