@@ -5,6 +5,7 @@ import secrets
 import smtplib
 import ssl
 import string
+from concurrent.futures import ThreadPoolExecutor
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import format_datetime
@@ -15,6 +16,8 @@ from porchlight.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 10
 DEFAULT_SENDER_NAME = "Porchlight"
+# A stalled mail server must not occupy the default executor, which downloads and sign-in use.
+SMTP_EXECUTOR = ThreadPoolExecutor(max_workers=32, thread_name_prefix="smtp")
 
 
 class MailUnavailableError(ApiError):
@@ -69,9 +72,13 @@ def run_smtp_session(settings: Settings, message: EmailMessage | None) -> None:
 async def send_email(settings: Settings, *, to: str, subject: str, body: str) -> None:
     """Send a plain-text email. Raises MailUnavailableError unless the server accepts it."""
     message = build_message(settings, to=to, subject=subject, body=body)
-    await asyncio.to_thread(run_smtp_session, settings, message)
+    await asyncio.get_running_loop().run_in_executor(
+        SMTP_EXECUTOR, run_smtp_session, settings, message
+    )
 
 
 async def check_mail_server(settings: Settings) -> None:
     """Connect as `send_email` does, but send nothing. Raises MailUnavailableError."""
-    await asyncio.to_thread(run_smtp_session, settings, None)
+    await asyncio.get_running_loop().run_in_executor(
+        SMTP_EXECUTOR, run_smtp_session, settings, None
+    )

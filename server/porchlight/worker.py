@@ -34,6 +34,8 @@ logger = structlog.get_logger()
 async def clean_up_records(session_factory: SessionFactory, _settings: Settings) -> bool:
     async with open_transaction(session_factory) as db:
         await delete_expired_credentials(db)
+    # A separate transaction, since it can wait for an escalation that is locked during SMTP.
+    async with open_transaction(session_factory) as db:
         await close_obsolete_escalations(db)
     return False
 

@@ -11,6 +11,7 @@ from porchlight import worker
 from porchlight.auth.models import UserSession
 from porchlight.clock import get_current_time
 from porchlight.database import DatabaseUnavailableError
+from porchlight.notifications.models import Escalation
 from tests.support.servers import SERVER_DIRECTORY, START_TIMEOUT_SECONDS
 
 
@@ -100,3 +101,27 @@ async def test_cleanup_deletes_expired_sessions(
 @pytest.mark.parametrize("job", worker.JOB_INTERVALS_SECONDS)
 async def test_job_reports_no_work_on_an_empty_database(session_factory, settings, job):
     assert await job(session_factory, settings) is False
+
+
+async def test_cleanup_commits_its_deletions_before_it_waits_for_an_escalation(
+    db,
+    clock,
+    member,
+    create_token,
+    receive_referral,
+    session_factory,
+    settings,
+    wait_until_blocking,
+):
+    await create_token(member)
+    await receive_referral(status="in_review")
+    clock.shift(timedelta(hours=1))
+    await db.execute(select(Escalation).with_for_update())
+    cleanup = asyncio.create_task(worker.clean_up_records(session_factory, settings))
+    await wait_until_blocking()
+
+    sessions = (await db.scalars(select(UserSession))).all()
+    await db.commit()
+    await cleanup
+
+    assert sessions == []
