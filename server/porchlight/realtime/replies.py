@@ -7,7 +7,7 @@ import structlog
 from fastapi import WebSocket
 
 from porchlight.auth.errors import AccessEndedError, SessionExpiredError
-from porchlight.auth.sessions import authenticate_token, record_activity
+from porchlight.auth.sessions import authenticate_token
 from porchlight.database import DatabaseUnavailableError, open_transaction
 from porchlight.errors import ApiError, InvalidFieldsError
 from porchlight.messages.schemas import MessageResponse
@@ -71,8 +71,6 @@ async def acknowledge_message(
     state = websocket.app.state
     async with open_transaction(state.session_factory) as db:
         authentication = await authenticate_token(db, settings=state.settings, token=token)
-        # Sending is a user's action. No other frame restarts the idle timeout.
-        await record_activity(db, authentication)
         message = await send_message(
             db, user=authentication.user, request=frame, connection_id=connection.id
         )
