@@ -7,23 +7,44 @@ from uuid import UUID, uuid4
 from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from porchlight.agencies.models import User
 from porchlight.clock import get_current_time
 from porchlight.messages.models import Message
 from porchlight.notifications.models import Escalation, Notification, NotificationKind
 from porchlight.realtime.events import publish_notifications_created
+from porchlight.referrals.enums import ReferralStatus
 from porchlight.referrals.models import Referral
-from porchlight.referrals.viewers import list_viewer_ids
+from porchlight.referrals.viewers import SELECT_VIEWER_IDS, list_viewer_ids
 
 BACKFILL_AGE = timedelta(hours=24)
 EMAIL_DELAY = timedelta(minutes=1)
 
 
+def is_backfill(referral: Referral) -> bool:
+    return get_current_time() - referral.received_at > BACKFILL_AGE
+
+
 async def notify_new_referral(db: AsyncSession, *, referral: Referral) -> None:
     """Notify the branch's members and schedule the escalation, unless `referral` is a back-fill."""
-    if get_current_time() - referral.received_at > BACKFILL_AGE:
+    if is_backfill(referral):
         return
     viewer_ids = await list_viewer_ids(db, referral=referral)
     await db.execute(insert(Escalation), {"referral_id": referral.id})
+    await create_notifications(
+        db, kinds=dict.fromkeys(viewer_ids, NotificationKind.NEW_REFERRAL), referral_id=referral.id
+    )
+
+
+async def notify_branch_move(
+    db: AsyncSession, *, referral: Referral, previous_branch_id: UUID
+) -> None:
+    """Announce a new, unassigned `referral` to the members who could not see it before its move."""
+    if referral.status != ReferralStatus.NEW or referral.assignee_id or is_backfill(referral):
+        return
+    viewer_ids = await db.scalars(
+        SELECT_VIEWER_IDS.where(~User.branch_ids.contains([previous_branch_id])),
+        {"referral_id": referral.id},
+    )
     await create_notifications(
         db, kinds=dict.fromkeys(viewer_ids, NotificationKind.NEW_REFERRAL), referral_id=referral.id
     )

@@ -11,7 +11,7 @@ from porchlight.agencies.models import Branch
 from porchlight.audit.models import AuditAction
 from porchlight.clock import get_current_time
 from porchlight.errors import NotFoundError
-from porchlight.notifications.triggers import notify_new_referral
+from porchlight.notifications.triggers import notify_branch_move, notify_new_referral
 from porchlight.referrals.access import get_referral_by_external_id
 from porchlight.referrals.assignment import set_assignee
 from porchlight.referrals.changes import record_referral_change
@@ -83,6 +83,7 @@ async def update_referral(
         return
     if referral.assignee_id and referral.assignee_id not in member_ids:
         await set_assignee(db, referral, assignee_id=None, by_user_id=None)
+    await notify_branch_move(db, referral=referral, previous_branch_id=previous_branch_id)
 
 
 def apply_request(referral: Referral, *, branch: Branch, request: ReferralRequest) -> None:

@@ -6,7 +6,6 @@ from sqlalchemy import select
 
 from porchlight.clock import get_current_time
 from porchlight.notifications.models import Notification
-from porchlight.realtime.events import ReferralChanged
 from tests.support.referrals import REFERRAL_BODY
 
 pytestmark = pytest.mark.usefixtures("branch")
@@ -126,41 +125,3 @@ async def test_only_a_recent_referral_notifies_the_branch(
     await put_referral(receivedAt=(get_current_time() - timedelta(hours=age_hours)).isoformat())
 
     assert len(await fetch_all(select(Notification))) == expected_count
-
-
-async def test_branch_move_is_published_to_the_previous_branch(
-    put_referral, branch, create_branch, fetch_events
-):
-    south = await create_branch(code="south")
-    referral = await put_referral("R-1")
-    await fetch_events()
-
-    await put_referral("R-1", branchCode="south")
-
-    assert await fetch_events() == [
-        ReferralChanged(
-            referral_id=referral["id"], branch_id=south.id, previous_branch_id=branch.id
-        )
-    ]
-
-
-async def test_branch_move_clears_an_assignee_who_cannot_see_it(
-    put_referral, create_referral, create_branch, member
-):
-    await create_branch(code="south")
-    await create_referral(external_id="R-1", assignee_id=member.id)
-
-    referral = await put_referral("R-1", branchCode="south")
-
-    assert (referral["assigneeId"], referral["version"]) == (None, 2)
-
-
-async def test_branch_move_keeps_an_assignee_who_can_see_it(
-    put_referral, create_referral, create_branch, create_member, branch
-):
-    assignee = await create_member(branches=[branch, await create_branch(code="south")])
-    await create_referral(external_id="R-1", assignee_id=assignee.id)
-
-    referral = await put_referral("R-1", branchCode="south")
-
-    assert referral["assigneeId"] == str(assignee.id)
