@@ -13,6 +13,7 @@ from pydantic import (
     EmailStr,
     Field,
     StringConstraints,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
 
@@ -32,6 +33,17 @@ class Schema(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class DefaultingSchema(Schema):
+    """A field that is null or an empty string takes its default."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def drop_empty_fields(cls, data: object) -> object:
+        if not isinstance(data, dict):
+            return data
+        return {name: value for name, value in data.items() if value not in (None, "")}
 
 
 def check_iso_format(value: object) -> str:

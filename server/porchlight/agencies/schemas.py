@@ -7,7 +7,7 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field, validate_email
 
 from porchlight.agencies.models import Role
-from porchlight.schemas import EmailAddress, Identifier, Name, Schema
+from porchlight.schemas import DefaultingSchema, EmailAddress, Identifier, Name, Schema
 
 MAX_BRANCHES_PER_MEMBER = 500
 MAX_RESPONSE_TARGET_MINUTES = 7 * 24 * 60
@@ -45,7 +45,7 @@ class AgencyCredentials(Schema):
     api_key: str
 
 
-class BranchRequest(Schema):
+class BranchRequest(DefaultingSchema):
     name: Name
     time_zone: Annotated[
         Identifier, AfterValidator(normalize_time_zone), Field(examples=["America/Chicago"])

@@ -5,10 +5,10 @@ from uuid import UUID
 from pydantic import Field
 
 from porchlight.referrals.enums import FlagKind
-from porchlight.schemas import Schema, Text
+from porchlight.schemas import DefaultingSchema, Schema, Text
 
 
-class FlagRequest(Schema):
+class FlagRequest(DefaultingSchema):
     kind: FlagKind
     note: Annotated[Text, Field(max_length=500)] = ""
 

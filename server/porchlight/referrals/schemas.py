@@ -10,6 +10,7 @@ from porchlight.referrals.enums import Channel, ReasonCode, ReferralStatus, Serv
 from porchlight.referrals.response_timer import ResponseTimer
 from porchlight.schemas import (
     Date,
+    DefaultingSchema,
     EmailAddress,
     Identifier,
     Instant,
@@ -31,7 +32,7 @@ class Diagnosis(Schema):
     text: Annotated[Text, Field(max_length=500)]
 
 
-class ReferralRequest(Schema):
+class ReferralRequest(DefaultingSchema):
     """An omitted field is cleared, except `receivedAt`, which defaults to now and is then kept."""
 
     branch_code: Identifier

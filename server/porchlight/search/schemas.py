@@ -2,11 +2,11 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, BeforeValidator, Field, model_validator
+from pydantic import AfterValidator, BeforeValidator, Field
 
 from porchlight.pagination import PageParams
 from porchlight.referrals.enums import ReferralStatus, ServiceLine
-from porchlight.schemas import Date, Name, Schema, Text
+from porchlight.schemas import Date, DefaultingSchema, Name, Text
 
 MIN_QUERY_LENGTH = 2
 MAX_QUERY_LENGTH = 200
@@ -36,17 +36,6 @@ def parse_assignee_filter(value: object) -> UUID | str:
 
 
 AssigneeFilter = Annotated[UUID | Literal["unassigned"], BeforeValidator(parse_assignee_filter)]
-
-
-class DefaultingSchema(Schema):
-    """A field that is null or an empty string takes its default."""
-
-    @model_validator(mode="before")
-    @classmethod
-    def drop_empty_fields(cls, data: object) -> object:
-        if not isinstance(data, dict):
-            return data
-        return {name: value for name, value in data.items() if value not in (None, "")}
 
 
 class SearchFilters(DefaultingSchema):

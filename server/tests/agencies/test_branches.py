@@ -89,3 +89,11 @@ async def test_time_zone_change_recomputes_arrival_dates(
     await platform_client.put("/platform/branches/north", json=BODY | {"timeZone": "Pacific/Guam"})
 
     assert await fetch_all(select(Referral.received_on)) == [date(2026, 3, 2)]
+
+
+async def test_empty_escalation_email_is_null(platform_client):
+    body = {"name": "North", "timeZone": "UTC", "escalationEmail": ""}
+
+    response = await platform_client.put("/platform/branches/north", json=body)
+
+    assert response.json()["escalationEmail"] is None

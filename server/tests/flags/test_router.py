@@ -64,3 +64,7 @@ async def test_list_has_open_and_resolved_flags_newest_first(
 
 async def test_note_over_500_characters_is_refused(post_flag):
     assert (await post_flag(note="a" * 501)).json()["fields"] == ["note"]
+
+
+async def test_null_note_is_empty(post_flag):
+    assert (await post_flag(note=None)).json()["note"] == ""

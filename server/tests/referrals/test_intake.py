@@ -76,6 +76,13 @@ async def test_put_clears_omitted_fields_except_received_at(put_referral):
     assert referral["receivedAt"] == OPTIONAL_FIELDS["receivedAt"]
 
 
+@pytest.mark.parametrize("empty_value", [None, ""])
+async def test_empty_optional_fields_equal_omitted_ones(put_referral, empty_value):
+    created = await put_referral("R-1")
+
+    assert await put_referral("R-1", **dict.fromkeys(OPTIONAL_FIELDS, empty_value)) == created
+
+
 async def test_blank_optional_text_is_null(put_referral):
     assert (await put_referral(patientPhone="  "))["patientPhone"] is None
 
