@@ -13,6 +13,7 @@ from porchlight.body_limit import BodyLimitMiddleware
 from porchlight.checklist.router import router as checklist_router
 from porchlight.database import create_engine, create_session_factory
 from porchlight.documents.router import router as documents_router
+from porchlight.documents.storage import create_media_directory
 from porchlight.emails.router import router as emails_router
 from porchlight.error_handlers import ERROR_RESPONSES, add_error_handlers
 from porchlight.flags.router import router as flags_router
@@ -92,6 +93,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     """Return the application. `settings` defaults to the environment's."""
     settings = settings or load_settings(Settings)
     configure_logging()
+    create_media_directory(settings.media_directory)
     app = build_api()
     app.state.settings = settings
     app.state.engine = create_engine(settings.database_url)

@@ -14,10 +14,14 @@ from pathlib import Path
 from typing import BinaryIO
 from uuid import uuid4
 
+import structlog
+
 from porchlight.documents.errors import StorageUnavailableError
 
 MARKER_SUFFIX = ".pending"
 COPY_CHUNK_BYTES = 1024 * 1024
+
+logger = structlog.get_logger()
 
 
 class FileBatch:
@@ -65,6 +69,14 @@ def translate_storage_errors() -> Iterator[None]:
         yield
     except OSError as error:
         raise StorageUnavailableError(f"File storage failed: {error.strerror}.") from error
+
+
+def create_media_directory(media_directory: Path) -> None:
+    """Create the directory if it is missing. Without it, only the routes that use files fail."""
+    try:
+        media_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+    except OSError:
+        logger.exception("media_directory_unavailable")
 
 
 def list_pending_files(media_directory: Path, *, created_before: datetime) -> list[str]:
