@@ -65,8 +65,8 @@ async def consume_rate_limit(db: AsyncSession, limit: RateLimit, *, subject: obj
         raise RateLimitedError(retry_after_seconds=count_seconds_until(expires_at))
 
 
-async def refund_rate_limit(db: AsyncSession, limit: RateLimit, *, subject: object) -> None:
-    """Take back one request that `consume_rate_limit` counted."""
+async def decrement_rate_limit(db: AsyncSession, limit: RateLimit, *, subject: object) -> None:
+    """Subtract one request that `consume_rate_limit` counted."""
     await db.execute(
         update(RateLimitCounter)
         .where(RateLimitCounter.key == limit.build_key(subject))

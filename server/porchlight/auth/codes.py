@@ -23,7 +23,7 @@ from porchlight.rate_limits import (
     RateLimit,
     consume_rate_limit,
     count_seconds_until,
-    refund_rate_limit,
+    decrement_rate_limit,
 )
 from porchlight.settings import Settings
 
@@ -90,5 +90,5 @@ async def redeem_code(db: AsyncSession, *, settings: Settings, email: str, code:
     signed_code = sign_code(settings, code)
     if not await asyncio.to_thread(pbkdf2_sha256.verify, signed_code, stored.code_hash):
         raise InvalidCodeError(attempts_remaining=MAX_ATTEMPTS - stored.attempt_count)
-    await refund_rate_limit(db, WRONG_CODE_LIMIT, subject=email)
+    await decrement_rate_limit(db, WRONG_CODE_LIMIT, subject=email)
     stored.code_hash = None

@@ -21,7 +21,7 @@ MAX_CLIENT_ADDRESS_LENGTH = 64
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-async def admit_client(request: Request, db: DbSession) -> str:
+async def count_client_request(request: Request, db: DbSession) -> str:
     """Count the request against its client's address, and return that address.
 
     Uvicorn takes the address from X-Forwarded-For when the peer is in FORWARDED_ALLOW_IPS.
@@ -33,7 +33,7 @@ async def admit_client(request: Request, db: DbSession) -> str:
     return address
 
 
-ClientAddress = Annotated[str, Depends(admit_client)]
+ClientAddress = Annotated[str, Depends(count_client_request)]
 
 
 @router.post("/code", status_code=202)

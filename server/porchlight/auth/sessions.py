@@ -92,7 +92,7 @@ async def record_activity(db: AsyncSession, authentication: Authentication) -> N
 async def end_session(db: AsyncSession, authentication: Authentication) -> None:
     user, session_id = authentication.user, authentication.session_id
     await db.execute(delete(UserSession).filter_by(id=session_id))
-    await publish_event(db, SessionEnded(session_id=session_id, user_id=user.id))
+    await publish_event(db, SessionEnded(session_id=session_id))
     await record_audit_event(
         db,
         action=AuditAction.SIGNED_OUT,

@@ -18,7 +18,6 @@ NOTIFY = select(func.pg_notify(CHANNEL, bindparam("payload")))
 class ReferralChanged(BaseModel):
     type: Literal["referral_changed"] = "referral_changed"
     referral_id: UUID
-    branch_id: UUID
     # Set when the referral has just left that branch.
     previous_branch_id: UUID | None = None
 
@@ -39,7 +38,6 @@ class NotificationsCreated(BaseModel):
 class SessionEnded(BaseModel):
     type: Literal["session_ended"] = "session_ended"
     session_id: UUID
-    user_id: UUID
 
 
 class MemberRemoved(BaseModel):
@@ -48,7 +46,7 @@ class MemberRemoved(BaseModel):
 
 
 class MemberChanged(BaseModel):
-    """The member's branches changed."""
+    """The member's branches, or the settings of one of them, changed."""
 
     type: Literal["member_changed"] = "member_changed"
     user_id: UUID

@@ -20,21 +20,6 @@ def check_version(referral: Referral, *, expected_version: int) -> None:
         )
 
 
-async def mark_referral_changed(
-    db: AsyncSession, referral: Referral, *, previous_branch_id: UUID | None = None
-) -> None:
-    """Set `updated_at` and publish `referral.changed`. It does not increment `version`."""
-    referral.updated_at = get_current_time()
-    await publish_event(
-        db,
-        ReferralChanged(
-            referral_id=referral.id,
-            branch_id=referral.branch_id,
-            previous_branch_id=previous_branch_id,
-        ),
-    )
-
-
 async def record_referral_change(
     db: AsyncSession,
     referral: Referral,
@@ -46,8 +31,14 @@ async def record_referral_change(
     details: Mapping[str, object] | None = None,
     previous_branch_id: UUID | None = None,
 ) -> None:
-    """Mark `referral` changed and audit `action`. A `user_id` of None is the platform."""
-    await mark_referral_changed(db, referral, previous_branch_id=previous_branch_id)
+    """Set `updated_at`, publish `referral.changed` and audit `action`, but keep `version`.
+
+    A `user_id` of None is the platform.
+    """
+    referral.updated_at = get_current_time()
+    await publish_event(
+        db, ReferralChanged(referral_id=referral.id, previous_branch_id=previous_branch_id)
+    )
     await record_audit_event(
         db,
         action=action,

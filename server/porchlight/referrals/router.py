@@ -6,9 +6,10 @@ from porchlight.database import DbSession
 from porchlight.eligibility.schemas import EligibilityResponse
 from porchlight.pagination import Page, PageQuery, fetch_page
 from porchlight.referrals.access import ReferralId, get_visible_referral
-from porchlight.referrals.assignment import assign_referral, review_referral
+from porchlight.referrals.assignment import assign_referral
 from porchlight.referrals.models import StatusChange
 from porchlight.referrals.queries import get_visible_detail, read_referral
+from porchlight.referrals.reviews import review_referral
 from porchlight.referrals.schemas import (
     AssignmentRequest,
     ReferralDetail,

@@ -177,9 +177,7 @@ async def test_upload_changes_updated_at_but_not_version(upload_file, referral, 
 async def test_upload_publishes_referral_changed(upload_file, referral, fetch_events):
     await upload_file()
 
-    assert await fetch_events() == [
-        ReferralChanged(referral_id=referral.id, branch_id=referral.branch_id)
-    ]
+    assert await fetch_events() == [ReferralChanged(referral_id=referral.id)]
 
 
 async def test_upload_is_audited(upload_file, member, fetch_audit_events):

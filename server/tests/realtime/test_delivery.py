@@ -22,7 +22,7 @@ from porchlight.realtime.registry import ConnectionRegistry
 
 
 def build_change(referral, **fields):
-    return ReferralChanged(referral_id=referral.id, branch_id=referral.branch_id, **fields)
+    return ReferralChanged(referral_id=referral.id, **fields)
 
 
 @pytest.fixture

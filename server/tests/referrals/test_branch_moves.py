@@ -10,16 +10,14 @@ from porchlight.realtime.events import ReferralChanged
 async def test_branch_move_is_published_to_the_previous_branch(
     put_referral, branch, create_branch, fetch_events
 ):
-    south = await create_branch(code="south")
+    await create_branch(code="south")
     referral = await put_referral("R-1")
     await fetch_events()
 
     await put_referral("R-1", branchCode="south")
 
     assert await fetch_events() == [
-        ReferralChanged(
-            referral_id=referral["id"], branch_id=south.id, previous_branch_id=branch.id
-        )
+        ReferralChanged(referral_id=referral["id"], previous_branch_id=branch.id)
     ]
 
 
