@@ -30,7 +30,7 @@ async function runTasks(tasks) {
   await Promise.all(Array.from({ length: CONCURRENT_TASK_COUNT }, drainQueue));
 }
 
-async function seedAgency(backend, agency) {
+export async function seedAgency(backend, agency) {
   const { apiKey } = await createAgency(backend, agency);
   const platform = createPlatformClient({ apiUrl: backend.apiUrl, apiKey });
   await Promise.all(agency.branches.map(platform.putBranch));

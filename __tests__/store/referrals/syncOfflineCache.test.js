@@ -1,11 +1,14 @@
 import {
   recordsReceived,
+  selectAllRecords,
   selectRecord,
 } from '../../../src/store/referrals/recordsSlice';
 import {
   OFFLINE_REFERRAL_LIMIT,
   syncOfflineCache,
 } from '../../../src/store/referrals/syncOfflineCache';
+import { endAccess } from '../../../src/store/session/endSessionThunks';
+import { yieldToEventLoop } from '../../../src/utils/yieldToEventLoop';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { buildId, buildRecord } from '../../support/factories';
 
@@ -60,4 +63,16 @@ test('keeps a referral that arrives while the snapshot loads', async () => {
   await sync;
 
   expect(selectRecord(store.getState(), record.referral.id)).toBeDefined();
+});
+
+test('a removal in the middle of a sync leaves no record', async () => {
+  const { store, server } = await createTestRuntime();
+  server.setResponse('GET /offline-snapshot', { items: FULL_SNAPSHOT });
+  const sync = store.dispatch(syncOfflineCache());
+  await yieldToEventLoop();
+
+  await store.dispatch(endAccess());
+  await sync;
+
+  expect(selectAllRecords(store.getState())).toEqual([]);
 });

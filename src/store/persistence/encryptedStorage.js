@@ -1,12 +1,11 @@
 import { bytesToHex, hexToBytes, randomBytes } from '@noble/ciphers/utils.js';
 import { shallowEqual } from 'react-redux';
 
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { decryptValue, encryptValue } from './codec';
 
 const KEYCHAIN_ENTRY_NAME = 'storageKey';
 const KEY_LENGTH_BYTES = 32;
-
-const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
 
 /**
  * A redux-persist storage engine that encrypts each top-level property of a slice into its own row,

@@ -11,7 +11,7 @@ import isEqual from 'fast-deep-equal';
 
 // The state is {bucketName: {referralId: StoredRecord}}. Each bucket is encrypted as one row, so that
 // no write is large enough to block the UI.
-const BUCKET_COUNT = 64;
+const BUCKET_COUNT = 32;
 
 function getBucketName(referralId) {
   return `bucket${parseInt(referralId.slice(-2), 16) % BUCKET_COUNT}`;

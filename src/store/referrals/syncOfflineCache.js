@@ -1,5 +1,10 @@
 import * as referralsApi from '../../api/referrals';
-import { selectUser, syncCompleted } from '../session/sessionSlice';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+import {
+  selectIsSignedIn,
+  selectUser,
+  syncCompleted,
+} from '../session/sessionSlice';
 import {
   referralsEvicted,
   selectRecentReferralIds,
@@ -13,6 +18,8 @@ import {
 } from './recordsSlice';
 
 export const OFFLINE_REFERRAL_LIMIT = 500;
+/** Comparing all records with the stored ones at once would block the UI. */
+const MERGE_BATCH_SIZE = 100;
 
 /** A referral that is missing from a full snapshot may only be older than all of it. */
 function isPastSnapshot(referral, records) {
@@ -46,7 +53,13 @@ export const syncOfflineCache =
       }
     }
 
-    dispatch(recordsReceived(records));
+    for (let index = 0; index < records.length; index += MERGE_BATCH_SIZE) {
+      dispatch(recordsReceived(records.slice(index, index + MERGE_BATCH_SIZE)));
+      await yieldToEventLoop();
+      if (!selectIsSignedIn(getState())) {
+        return;
+      }
+    }
     // A referral that was uncached on an earlier run can leave its chat and emails behind.
     // It may still be visible, so it is only evicted, which keeps its scan and drafts.
     const orphanedIds = selectRecentReferralIds(getState()).filter(
