@@ -1,5 +1,4 @@
 from functools import partial
-from http import HTTPStatus
 
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import FileResponse
@@ -43,7 +42,7 @@ async def list_documents(
 
 @router.post(
     "/referrals/{referralId}/documents",
-    status_code=HTTPStatus.CREATED,
+    status_code=201,
     responses={200: {"model": DocumentResponse, "description": "`clientId` is repeated."}},
     openapi_extra=describe_upload_body(
         required=["clientId", "type"],
@@ -70,7 +69,7 @@ async def upload_document(
             ),
             media_directory=settings.media_directory,
         )
-    response.status_code = HTTPStatus.CREATED if is_created else HTTPStatus.OK
+    response.status_code = 201 if is_created else 200
     return DocumentResponse.model_validate(document)
 
 

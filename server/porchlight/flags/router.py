@@ -1,16 +1,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, status
-from sqlalchemy import select
+from fastapi import APIRouter, Path
 
 from porchlight.auth.dependencies import CurrentUser
 from porchlight.database import DbSession
 from porchlight.flags.schemas import FlagRequest, FlagResponse
-from porchlight.flags.service import close_flag, open_flag
-from porchlight.pagination import Page, PageQuery, fetch_page
+from porchlight.flags.service import close_flag, load_flags, open_flag
+from porchlight.pagination import Page, PageQuery
 from porchlight.referrals.access import ReferralId
-from porchlight.referrals.models import Flag
 from porchlight.referrals.queries import read_referral
 
 router = APIRouter(tags=["flags"])
@@ -22,17 +20,10 @@ async def list_flags(
 ) -> Page[FlagResponse]:
     """Open and resolved flags, newest first."""
     await read_referral(db, user=user, referral_id=referral_id, section="flags")
-    flags, next_cursor = await fetch_page(
-        db,
-        select(Flag).filter_by(referral_id=referral_id),
-        params=params,
-        order_by=[Flag.created_at, Flag.id],
-        descending=True,
-    )
-    return Page[FlagResponse](items=flags, next_cursor=next_cursor)
+    return await load_flags(db, referral_id=referral_id, params=params)
 
 
-@router.post("/referrals/{referralId}/flags", status_code=status.HTTP_201_CREATED)
+@router.post("/referrals/{referralId}/flags", status_code=201)
 async def create_flag(
     db: DbSession, user: CurrentUser, referral_id: ReferralId, body: FlagRequest
 ) -> FlagResponse:

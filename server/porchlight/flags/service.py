@@ -1,4 +1,4 @@
-"""Opening and resolving flags. The referral's row lock keeps `open_flag_count` exact."""
+"""A referral's flags. The referral's row lock keeps `open_flag_count` exact."""
 
 from uuid import UUID
 
@@ -8,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from porchlight.agencies.models import User
 from porchlight.audit.models import AuditAction
 from porchlight.clock import get_current_time
-from porchlight.flags.schemas import FlagRequest
+from porchlight.flags.schemas import FlagRequest, FlagResponse
+from porchlight.pagination import Page, PageParams, fetch_page
 from porchlight.referrals.access import (
     build_visibility_condition,
     get_referral,
@@ -16,6 +17,20 @@ from porchlight.referrals.access import (
 )
 from porchlight.referrals.changes import record_referral_change
 from porchlight.referrals.models import Flag, Referral
+
+
+async def load_flags(
+    db: AsyncSession, *, referral_id: UUID, params: PageParams
+) -> Page[FlagResponse]:
+    """Return one page, newest first. The caller has checked the referral's visibility."""
+    flags, next_cursor = await fetch_page(
+        db,
+        select(Flag).filter_by(referral_id=referral_id),
+        params=params,
+        order_by=[Flag.created_at, Flag.id],
+        descending=True,
+    )
+    return Page[FlagResponse](items=flags, next_cursor=next_cursor)
 
 
 async def open_flag(

@@ -1,4 +1,3 @@
-from http import HTTPStatus
 from tempfile import TemporaryFile
 
 from fastapi import APIRouter, Request, Response, UploadFile
@@ -20,7 +19,7 @@ router = APIRouter()
 
 @router.post(
     "/referrals/{externalId}/emails",
-    status_code=HTTPStatus.CREATED,
+    status_code=201,
     responses={200: {"model": EmailResponse, "description": "The same bytes were posted before."}},
     openapi_extra={
         "requestBody": {"required": True, "content": {"message/rfc822": {"schema": BINARY_SCHEMA}}}
@@ -48,5 +47,5 @@ async def add_platform_email(
             direction=direction,
             media_directory=settings.media_directory,
         )
-    response.status_code = HTTPStatus.CREATED if is_created else HTTPStatus.OK
+    response.status_code = 201 if is_created else 200
     return EmailResponse.model_validate(email)

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response, status
+from fastapi import APIRouter, Query, Response
 
 from porchlight.agencies.api_keys import CurrentAgency
 from porchlight.database import DbSession
@@ -22,7 +22,7 @@ from porchlight.referrals.status import change_status_at_desk
 router = APIRouter(prefix="/referrals")
 
 
-@router.put("/{externalId}", responses={status.HTTP_201_CREATED: {"model": ReferralDetail}})
+@router.put("/{externalId}", responses={201: {"model": ReferralDetail}})
 async def put_platform_referral(
     db: DbSession,
     agency: CurrentAgency,
@@ -35,13 +35,11 @@ async def put_platform_referral(
         db, agency_id=agency.id, external_id=external_id, request=body
     )
     if is_created:
-        response.status_code = status.HTTP_201_CREATED
+        response.status_code = 201
     return await get_detail(db, Referral.id == referral.id, viewer_id=None)
 
 
-@router.put(
-    "/{externalId}/eligibility", responses={status.HTTP_201_CREATED: {"model": EligibilityResponse}}
-)
+@router.put("/{externalId}/eligibility", responses={201: {"model": EligibilityResponse}})
 async def put_platform_eligibility(
     db: DbSession,
     agency: CurrentAgency,
@@ -54,7 +52,7 @@ async def put_platform_eligibility(
     )
     eligibility, is_created = await save_eligibility(db, referral=referral, request=body)
     if is_created:
-        response.status_code = status.HTTP_201_CREATED
+        response.status_code = 201
     return EligibilityResponse.model_validate(eligibility)
 
 

@@ -1,13 +1,11 @@
-from fastapi import APIRouter, Response, status
-from sqlalchemy import select
+from fastapi import APIRouter, Response
 
 from porchlight.auth.dependencies import CurrentUser
 from porchlight.database import DbSession
 from porchlight.eligibility.schemas import EligibilityResponse
-from porchlight.pagination import Page, PageQuery, fetch_page
+from porchlight.pagination import Page, PageQuery
 from porchlight.referrals.access import ReferralId, get_visible_referral
 from porchlight.referrals.assignment import assign_referral
-from porchlight.referrals.models import StatusChange
 from porchlight.referrals.queries import get_visible_detail, read_referral
 from porchlight.referrals.reviews import review_referral
 from porchlight.referrals.schemas import (
@@ -16,7 +14,7 @@ from porchlight.referrals.schemas import (
     StatusChangeRequest,
     StatusChangeResponse,
 )
-from porchlight.referrals.status import change_status
+from porchlight.referrals.status import change_status, load_status_changes
 
 router = APIRouter(prefix="/referrals/{referralId}", tags=["referrals"])
 
@@ -51,25 +49,19 @@ async def list_status_changes(
 ) -> Page[StatusChangeResponse]:
     """Oldest first. Arrival is not a status change."""
     await read_referral(db, user=user, referral_id=referral_id, section="status_changes")
-    changes, next_cursor = await fetch_page(
-        db,
-        select(StatusChange).filter_by(referral_id=referral_id),
-        params=params,
-        order_by=[StatusChange.at, StatusChange.id],
-    )
-    return Page[StatusChangeResponse](items=changes, next_cursor=next_cursor)
+    return await load_status_changes(db, referral_id=referral_id, params=params)
 
 
 @router.post(
     "/reviews",
-    status_code=status.HTTP_201_CREATED,
-    responses={status.HTTP_200_OK: {"model": ReferralDetail, "description": "Already reviewed"}},
+    status_code=201,
+    responses={200: {"model": ReferralDetail, "description": "Already reviewed"}},
 )
 async def create_review(
     db: DbSession, user: CurrentUser, referral_id: ReferralId, response: Response
 ) -> ReferralDetail:
     if not await review_referral(db, user=user, referral_id=referral_id):
-        response.status_code = status.HTTP_200_OK
+        response.status_code = 200
     return await get_visible_detail(db, user=user, referral_id=referral_id)
 
 

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.agencies.members import find_member
@@ -9,9 +10,14 @@ from porchlight.audit.models import ActorType, AuditAction
 from porchlight.clock import get_current_time
 from porchlight.errors import InvalidFieldsError
 from porchlight.notifications.triggers import notify_status_change
+from porchlight.pagination import Page, PageParams, fetch_page
 from porchlight.referrals.changes import check_version, record_referral_change
 from porchlight.referrals.models import Referral, StatusChange
-from porchlight.referrals.schemas import DeskStatusChangeRequest, StatusChangeRequest
+from porchlight.referrals.schemas import (
+    DeskStatusChangeRequest,
+    StatusChangeRequest,
+    StatusChangeResponse,
+)
 from porchlight.referrals.transitions import FINAL_STATUSES, LOSS_STATUSES, check_transition
 from porchlight.referrals.viewers import list_viewer_ids
 
@@ -69,3 +75,16 @@ async def change_status_at_desk(
     await change_status(
         db, referral, user_id=member.id, change=change, actor_type=ActorType.PLATFORM
     )
+
+
+async def load_status_changes(
+    db: AsyncSession, *, referral_id: UUID, params: PageParams
+) -> Page[StatusChangeResponse]:
+    """Return one page, oldest first. The caller has checked the referral's visibility."""
+    changes, next_cursor = await fetch_page(
+        db,
+        select(StatusChange).filter_by(referral_id=referral_id),
+        params=params,
+        order_by=[StatusChange.at, StatusChange.id],
+    )
+    return Page[StatusChangeResponse](items=changes, next_cursor=next_cursor)

@@ -1,24 +1,24 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, status
-from pydantic import TypeAdapter
-from sqlalchemy import select
+from fastapi import APIRouter, Path
 
 from porchlight.auth.dependencies import CurrentUser
 from porchlight.database import DbSession
-from porchlight.pagination import Page, PageQuery, fetch_page
-from porchlight.saved_views.models import SavedView
+from porchlight.pagination import Page, PageQuery
 from porchlight.saved_views.schemas import (
     SavedViewOrder,
     SavedViewRequest,
     SavedViewResponse,
     SavedViewUpdate,
 )
-from porchlight.saved_views.service import create_view, delete_view, reorder_views, update_view
-from porchlight.schemas import NonNegativeInteger
-
-POSITION_CURSOR = TypeAdapter(tuple[NonNegativeInteger, UUID])
+from porchlight.saved_views.service import (
+    create_view,
+    delete_view,
+    load_views,
+    reorder_views,
+    update_view,
+)
 
 ViewId = Annotated[UUID, Path(alias="viewId")]
 
@@ -29,17 +29,10 @@ router = APIRouter(prefix="/saved-views", tags=["saved views"])
 async def list_saved_views(
     db: DbSession, user: CurrentUser, params: PageQuery
 ) -> Page[SavedViewResponse]:
-    views, next_cursor = await fetch_page(
-        db,
-        select(SavedView).filter_by(user_id=user.id),
-        params=params,
-        order_by=[SavedView.position, SavedView.id],
-        cursor_type=POSITION_CURSOR,
-    )
-    return Page[SavedViewResponse](items=views, next_cursor=next_cursor)
+    return await load_views(db, user=user, params=params)
 
 
-@router.post("", status_code=status.HTTP_201_CREATED)
+@router.post("", status_code=201)
 async def create_saved_view(
     db: DbSession, user: CurrentUser, body: SavedViewRequest
 ) -> SavedViewResponse:
@@ -62,6 +55,6 @@ async def update_saved_view(
     return SavedViewResponse.model_validate(view)
 
 
-@router.delete("/{viewId}", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/{viewId}", status_code=204)
 async def delete_saved_view(db: DbSession, user: CurrentUser, view_id: ViewId) -> None:
     await delete_view(db, user=user, view_id=view_id)

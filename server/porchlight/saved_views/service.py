@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
+from pydantic import TypeAdapter
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,15 +11,37 @@ from porchlight.agencies.models import User
 from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
 from porchlight.errors import ApiError, InvalidFieldsError, NotFoundError
+from porchlight.pagination import Page, PageParams, fetch_page
 from porchlight.saved_views.models import SavedView
-from porchlight.saved_views.schemas import MAX_SAVED_VIEW_COUNT, SavedViewRequest, SavedViewUpdate
+from porchlight.saved_views.schemas import (
+    MAX_SAVED_VIEW_COUNT,
+    SavedViewRequest,
+    SavedViewResponse,
+    SavedViewUpdate,
+)
+from porchlight.schemas import NonNegativeInteger
 from porchlight.upserts import assign_columns
+
+POSITION_CURSOR = TypeAdapter(tuple[NonNegativeInteger, UUID])
 
 
 class SavedViewLimitError(ApiError):
     status_code = 422
     code = "saved_view_limit"
     message = f"A user can have at most {MAX_SAVED_VIEW_COUNT} saved views."
+
+
+async def load_views(
+    db: AsyncSession, *, user: User, params: PageParams
+) -> Page[SavedViewResponse]:
+    views, next_cursor = await fetch_page(
+        db,
+        select(SavedView).filter_by(user_id=user.id),
+        params=params,
+        order_by=[SavedView.position, SavedView.id],
+        cursor_type=POSITION_CURSOR,
+    )
+    return Page[SavedViewResponse](items=views, next_cursor=next_cursor)
 
 
 async def create_view(db: AsyncSession, *, user: User, request: SavedViewRequest) -> SavedView:
