@@ -2,10 +2,13 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from porchlight.referrals.enums import EligibilityResult, PayerType
 from porchlight.schemas import Instant, Name, Schema, Text
+
+# A pending or failed check can have a null detail.
+NoneAsBlank = AfterValidator(lambda text: text or "")
 
 
 class EligibilityRequest(Schema):
@@ -13,7 +16,7 @@ class EligibilityRequest(Schema):
     payer_type: PayerType | None = None
     member_id: Annotated[Text, Field(max_length=100)]
     result: EligibilityResult
-    detail: Annotated[Text, Field(max_length=2000)]
+    detail: Annotated[Annotated[Text, Field(max_length=2000)] | None, NoneAsBlank]
     checked_at: Instant
 
 

@@ -1,10 +1,8 @@
 from fastapi import APIRouter
-from sqlalchemy import ColumnElement
 
 from porchlight.auth.dependencies import CurrentUser
 from porchlight.database import DbSession
 from porchlight.notifications import service
-from porchlight.notifications.models import Notification
 from porchlight.notifications.schemas import (
     MarkNotificationsReadRequest,
     NotificationPage,
@@ -31,15 +29,9 @@ async def list_notifications(
 
 @router.post("/read")
 async def mark_notifications_read(
-    db: DbSession, user: CurrentUser, body: MarkNotificationsReadRequest
+    db: DbSession, user: CurrentUser, body: MarkNotificationsReadRequest | None = None
 ) -> UnreadCountResponse:
-    """Mark the caller's notifications that match the body read."""
-    conditions: list[ColumnElement[bool]] = []
-    if body.ids is not None:
-        conditions.append(Notification.id.in_(body.ids))
-    if body.referral_id is not None:
-        conditions.append(Notification.referral_id == body.referral_id)
-    if body.kinds is not None:
-        conditions.append(Notification.kind.in_(body.kinds))
+    """Mark the caller's notifications that match the body read, or all without a body."""
+    conditions = service.build_filter_conditions(body or MarkNotificationsReadRequest())
     await service.mark_notifications_read(db, *conditions, user=user)
     return UnreadCountResponse(unread_count=await service.count_unread_notifications(db, user=user))

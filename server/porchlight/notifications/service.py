@@ -1,5 +1,7 @@
 """A user's notifications. Those of a referral that the user cannot see now are left out."""
 
+from collections.abc import Iterator
+
 from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, with_expression
@@ -10,6 +12,7 @@ from porchlight.audit.service import record_audit_event
 from porchlight.clock import get_current_time
 from porchlight.messages.models import Message
 from porchlight.notifications.models import Notification
+from porchlight.notifications.schemas import MarkNotificationsReadRequest
 from porchlight.pagination import PageParams, fetch_page
 from porchlight.referrals.access import build_visibility_condition
 from porchlight.referrals.models import Referral
@@ -65,6 +68,15 @@ async def count_unread_notifications(db: AsyncSession, *, user: User) -> int:
         )
     )
     return result.scalar_one()
+
+
+def build_filter_conditions(filters: MarkNotificationsReadRequest) -> Iterator[ColumnElement[bool]]:
+    if filters.ids is not None:
+        yield Notification.id.in_(filters.ids)
+    if filters.referral_id is not None:
+        yield Notification.referral_id == filters.referral_id
+    if filters.kinds is not None:
+        yield Notification.kind.in_(filters.kinds)
 
 
 async def mark_notifications_read(

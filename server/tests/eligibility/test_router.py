@@ -43,3 +43,9 @@ async def test_check_changes_updated_at_but_not_the_version(
     updated = await get_json(f"/referrals/{referral['id']}")
     assert updated["updatedAt"] > referral["updatedAt"]
     assert updated["version"] == referral["version"]
+
+
+async def test_null_detail_is_empty(put_referral, put_eligibility):
+    response = await put_eligibility(await put_referral(), result="pending", detail=None)
+
+    assert (response.status_code, response.json()["detail"]) == (201, "")

@@ -128,6 +128,12 @@ async def test_only_an_empty_body_marks_all(client, create_notification, body, e
     assert await mark_read(client, **body) == {"unreadCount": expected_count}
 
 
+async def test_request_without_a_body_marks_all(client, create_notification):
+    await create_notification()
+
+    assert (await client.post("/notifications/read")).json() == {"unreadCount": 0}
+
+
 async def test_notification_of_another_user_cannot_be_marked(
     client, sign_in, teammate, create_notification
 ):
