@@ -13,6 +13,7 @@ from porchlight.jobs.email_texts import build_escalation_text
 from porchlight.jobs.retries import compute_retry_time
 from porchlight.mail import MailUnavailableError, send_email
 from porchlight.notifications.models import Escalation
+from porchlight.notifications.triggers import BACKFILL_AGE
 from porchlight.referrals.enums import ReferralStatus
 from porchlight.referrals.models import Referral
 from porchlight.settings import Settings
@@ -37,6 +38,8 @@ async def send_next_escalation(session_factory: SessionFactory, settings: Settin
                 or_(Escalation.retry_at.is_(None), Escalation.retry_at <= now),
                 IS_UNTAKEN,
                 now >= OVERDUE_AT,
+                # A later PUT can move received_at back, which makes the referral a back-fill.
+                Referral.received_at >= Escalation.created_at - BACKFILL_AGE,
                 Branch.escalation_email.is_not(None),
             )
             .order_by(Escalation.retry_at.nulls_first(), Escalation.created_at)

@@ -131,6 +131,17 @@ async def test_concurrent_polls_escalate_each_referral_once(
     assert len(smtp_sink.messages) == 12
 
 
+async def test_referral_that_an_update_makes_a_back_fill_is_not_escalated(
+    clock, receive_referral, update_row, run_jobs, smtp_sink
+):
+    referral = await receive_referral()
+    await update_row(referral, received_at=referral.received_at - timedelta(hours=25))
+
+    await run_jobs()
+
+    assert smtp_sink.messages == []
+
+
 async def test_cleanup_keeps_open_only_referrals_that_can_become_overdue(
     db, member, receive_referral, fetch_all
 ):
