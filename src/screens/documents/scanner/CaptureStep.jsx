@@ -83,7 +83,7 @@ export function CaptureStep({
       )}
       <CapturedStrip
         pages={listedPages}
-        hint={capabilities && 'Fit the whole page in the frame and hold still.'}
+        hint={capabilities && 'Fit the whole page in the frame.'}
         disabled={isPending}
         onPressPage={onReview}
       />
@@ -109,7 +109,8 @@ export function CaptureStep({
             <Button
               isCompact
               label="Review"
-              isPending={isPending}
+              disabled={isPending}
+              variant="inverse"
               onPress={() => onReview(pages[pages.length - 1])}
             />
           )}

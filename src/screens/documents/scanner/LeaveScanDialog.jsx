@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Button, Dialog } from '../../../components/common';
 import { useAction } from '../../../hooks/useAction';
@@ -12,22 +12,25 @@ export function LeaveScanDialog({ referralId, pageCount }) {
   const { runAction } = useAction();
   const [blockedAction, setBlockedAction] = useState(null);
   const closeDialog = () => setBlockedAction(null);
+  const hasPages = pageCount > 0;
 
-  usePreventRemove(pageCount > 0, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasPages, ({ data }) => setBlockedAction(data.action));
+
+  // Leaves after a discard, and after a Save that navigated before this component saw its result.
+  useEffect(() => {
+    if (blockedAction && !hasPages) {
+      navigation.dispatch(blockedAction);
+    }
+  }, [blockedAction, hasPages, navigation]);
 
   function leaveScreen() {
     closeDialog();
     navigation.dispatch(blockedAction);
   }
 
-  function discardAndLeave() {
-    runAction(discardScan(referralId));
-    leaveScreen();
-  }
-
   return (
     <Dialog
-      visible={blockedAction !== null}
+      visible={hasPages && blockedAction !== null}
       icon="file-alert-outline"
       tone="warning"
       title="Leave without saving?"
@@ -39,7 +42,7 @@ export function LeaveScanDialog({ referralId, pageCount }) {
       <Button
         label="Discard scan"
         variant="destructiveTinted"
-        onPress={discardAndLeave}
+        onPress={() => runAction(discardScan(referralId))}
       />
     </Dialog>
   );

@@ -1,53 +1,49 @@
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { useDevice } from '../../../contexts/RuntimeContext';
 import { colors, radii, spacing } from '../../../theme';
+import { MIN_ZOOM } from '../viewer/zoom';
+import { ZoomableView } from '../viewer/ZoomableView';
 
-const SWIPE_DISTANCE = 48;
-
-/** The page as it will be uploaded. A swipe calls `onTurn` with 1 for the next page or -1 for the previous. */
-export function PagePreview({ page, label, isPending, onTurn }) {
+/** The page as it will be uploaded, zoomable so that its legibility can be checked. */
+export function PagePreview({ page, label, isPending, onSwipe }) {
   const { ImageView } = useDevice();
-  const gesture = usePanGesture({
-    testID: 'page-swipe',
-    runOnJS: true,
-    onDeactivate: ({ translationX, canceled }) => {
-      if (!canceled && Math.abs(translationX) >= SWIPE_DISTANCE) {
-        onTurn(-Math.sign(translationX));
-      }
-    },
-  });
-
+  const [zoom, setZoom] = useState(MIN_ZOOM);
   return (
-    <GestureDetector gesture={gesture}>
-      <View style={styles.preview}>
+    <View style={styles.preview}>
+      <ZoomableView zoom={zoom} onZoomChange={setZoom} onSwipe={onSwipe}>
         <ImageView
           fileName={page.output.fileName}
           resizeMode="contain"
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
         />
-        {isPending && (
+      </ZoomableView>
+      {isPending && (
+        <View style={styles.overlay}>
           <View style={styles.progress}>
             <ActivityIndicator
               aria-label="Updating page"
               color={colors.textInverse}
             />
           </View>
-        )}
-      </View>
-    </GestureDetector>
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   preview: {
     flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
     marginHorizontal: spacing.gutter,
     marginBottom: spacing.sm,
+  },
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   progress: {
     padding: spacing.gutter,

@@ -83,10 +83,11 @@ export function ReviewStep({
     <>
       <ScannerHeader referralId={referralId} title={title} onClose={onClose} />
       <PagePreview
+        key={selectedPage.id}
         page={selectedPage}
         label={title}
         isPending={isPending}
-        onTurn={offset => onSelectPage(pages[index + offset] ?? selectedPage)}
+        onSwipe={offset => onSelectPage(pages[index + offset] ?? selectedPage)}
       />
       <ReorderableStrip
         pages={pages}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Button, Sheet } from '../../../components/common';
@@ -19,15 +20,23 @@ export function SaveScanSheet({
   const type = useSelector(state => selectScan(state, referralId)?.type);
   const isOnline = useSelector(selectIsOnline);
   const { runAction, isPending } = useAction();
+  const hasSubmittedRef = useRef(false);
   const sizeBytes = getTotalSize(pages.map(page => page.output));
 
   async function handleSave() {
+    // A second tap can arrive before `isPending` disables the button.
+    if (hasSubmittedRef.current) {
+      return;
+    }
+    hasSubmittedRef.current = true;
     const { error } = await runAction(saveScan(referralId), {
       successMessage: isOnline
         ? 'Scan saved'
         : 'Scan saved. It uploads when you reconnect.',
     });
-    if (!error) {
+    if (error) {
+      hasSubmittedRef.current = false;
+    } else {
       onSaved();
     }
   }

@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Screen } from '../../../components/common';
+import { selectReferral } from '../../../store/referrals/recordsSlice';
 import { selectScan } from '../../../store/scans/scansSlice';
 import { colors } from '../../../theme';
 import { CanvasStatusBar } from '../CanvasStatusBar';
+import { ViewerMessage } from '../viewer/ViewerMessage';
 import { CaptureStep } from './CaptureStep';
 import { CropStep } from './CropStep';
 import { LeaveScanDialog } from './LeaveScanDialog';
@@ -16,6 +18,10 @@ const NO_PAGES = [];
 export function ScannerScreen({ navigation, route }) {
   const { referralId } = route.params;
   const scan = useSelector(state => selectScan(state, referralId));
+  const isReferralKnown = useSelector(state =>
+    Boolean(selectReferral(state, referralId)),
+  );
+  const [wasReferralKnown] = useState(isReferralKnown);
   /** @type {['capture' | 'review' | 'crop' | 'retake', Function]} */
   const [step, setStep] = useState(scan ? 'review' : 'capture');
   const [selectedPageId, setSelectedPageId] = useState(null);
@@ -31,6 +37,16 @@ export function ScannerScreen({ navigation, route }) {
   }
 
   function renderStep() {
+    if (wasReferralKnown && !isReferralKnown) {
+      return (
+        <ViewerMessage
+          icon="lock-outline"
+          title="This referral is no longer available"
+          message="It may have moved to another branch, so this scan can't be saved."
+          action={{ label: 'Close', onPress: () => navigation.goBack() }}
+        />
+      );
+    }
     if (step === 'capture' || (step === 'retake' && selectedPage)) {
       return (
         <CaptureStep

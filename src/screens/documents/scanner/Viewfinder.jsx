@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { useDevice } from '../../../contexts/RuntimeContext';
 import { selectAppState } from '../../../store/appStatusSlice';
 import { selectIsLocked } from '../../../store/lockSlice';
-import { CameraNotice } from './CameraNotice';
+import { ViewerMessage } from '../viewer/ViewerMessage';
 import { PageGuide } from './PageGuide';
 import { useCameraPermission } from './useCameraPermission';
 
@@ -29,7 +29,8 @@ export function Viewfinder({ cameraRef, isTorchOn, onCapabilitiesChange }) {
 
   if (permission === 'denied') {
     return (
-      <CameraNotice
+      <ViewerMessage
+        icon="camera-off-outline"
         title="Camera access is off"
         message="Porchlight uses the camera only to scan paperwork. Allow camera access in Settings, then come back."
         action={{
@@ -42,7 +43,8 @@ export function Viewfinder({ cameraRef, isTorchOn, onCapabilitiesChange }) {
   }
   if (hasFailed) {
     return (
-      <CameraNotice
+      <ViewerMessage
+        icon="camera-off-outline"
         title="The camera isn't available"
         message="Another app may be using it. Any pages you've scanned are still here."
         action={{

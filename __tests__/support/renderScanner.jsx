@@ -1,0 +1,40 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { Button } from '../../src/components/common';
+import { ScannerScreen } from '../../src/screens/documents/scanner/ScannerScreen';
+import { renderScreen } from './renderWithProviders';
+import { createScanRuntime, pressButton } from './scans';
+
+const Stack = createNativeStackNavigator();
+
+function PreviousScreen({ navigation, route }) {
+  return (
+    <Button
+      label="Scan"
+      onPress={() => navigation.navigate('Scanner', route.params)}
+    />
+  );
+}
+
+function ScannerStack({ route }) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen
+        name="Previous"
+        component={PreviousScreen}
+        initialParams={route.params}
+      />
+      <Stack.Screen name="Scanner" component={ScannerScreen} />
+    </Stack.Navigator>
+  );
+}
+
+/** Opens the scanner from a screen with a "Scan" button. Takes the options of `createScanRuntime`. */
+export async function renderScanner(options) {
+  const scan = await createScanRuntime(options);
+  await renderScreen(ScannerStack, scan.runtime, {
+    referralId: scan.referralId,
+  });
+  await pressButton('Scan');
+  return scan;
+}
