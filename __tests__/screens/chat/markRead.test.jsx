@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { ChatTab } from '../../../src/screens/chat/ChatTab';
+import { appStateChanged } from '../../../src/store/appStatusSlice';
+import { receiveLiveMessage } from '../../../src/store/chat/threadThunks';
+import { lockTimedOut, unlocked } from '../../../src/store/lockSlice';
+import { selectReferral } from '../../../src/store/referrals/recordsSlice';
+import {
+  buildMessage,
+  createChatRuntime,
+  READ_ROUTE,
+  REFERRAL_ID,
+} from '../../support/chat';
+import { getButton, renderChat } from '../../support/renderChat';
+import { renderScreen } from '../../support/renderWithProviders';
+
+const getUnreadCount = ({ store }) =>
+  selectReferral(store.getState(), REFERRAL_ID).unreadCount;
+
+const dispatch = ({ store }, action) => act(async () => store.dispatch(action));
+
+function receiveMessage(runtime) {
+  const message = buildMessage(runtime.serverMessages.length + 1);
+  runtime.serverMessages.push(message);
+  return dispatch(runtime, receiveLiveMessage(message));
+}
+
+test('marks an opened thread read', async () => {
+  const runtime = await renderChat({ unreadCount: 1 });
+
+  expect(getUnreadCount(runtime)).toBe(0);
+});
+
+test('marks each arriving message read once', async () => {
+  const runtime = await renderChat();
+
+  await receiveMessage(runtime);
+
+  expect(
+    runtime.server.getRequests(READ_ROUTE).map(({ body }) => body),
+  ).toEqual([{ lastReadSequence: 1 }, { lastReadSequence: 2 }]);
+});
+
+test.each([
+  ['behind the lock', lockTimedOut()],
+  ['in the background', appStateChanged('background')],
+  ['in the app switcher', appStateChanged('inactive')],
+])('leaves a message unread %s', async (_name, action) => {
+  const runtime = await renderChat();
+  await dispatch(runtime, action);
+
+  await receiveMessage(runtime);
+
+  expect(getUnreadCount(runtime)).toBe(1);
+});
+
+test('leaves a message unread under another screen', async () => {
+  let navigation;
+  function ChatScreen({ route }) {
+    navigation = useNavigation();
+    return route.params ? null : <ChatTab referralId={REFERRAL_ID} />;
+  }
+  const runtime = await createChatRuntime();
+  await renderScreen(ChatScreen, runtime);
+  await act(async () => navigation.push('ScreenUnderTest', { isCover: true }));
+
+  await receiveMessage(runtime);
+
+  expect(getUnreadCount(runtime)).toBe(1);
+});
+
+test('marks the thread read on unlocking', async () => {
+  const runtime = await renderChat();
+  await dispatch(runtime, lockTimedOut());
+  await receiveMessage(runtime);
+
+  await dispatch(runtime, unlocked());
+
+  expect(getUnreadCount(runtime)).toBe(0);
+});
+
+test('counts new messages while the user reads earlier ones', async () => {
+  const runtime = await renderChat();
+  fireEvent.scroll(screen.getByTestId('message-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 0 },
+      contentSize: { width: 390, height: 3000 },
+      layoutMeasurement: { width: 390, height: 600 },
+    },
+  });
+
+  await receiveMessage(runtime);
+
+  expect(getButton('1 new message')).toBeOnTheScreen();
+});
