@@ -10,14 +10,15 @@ import { clickButton, getReferralRow } from './support/inboxActions.mjs';
 import { openReferral, selectTab } from './support/referralDetail.mjs';
 
 const test = baseTest.extend({
-  referral: async ({ agency }, use) => use(await agency.createReferral()),
-  openChat: async ({ referral, signIn }, use) =>
-    use(async (page, user) => {
+  referral: async ({ agency }, provide) =>
+    provide(await agency.createReferral()),
+  openChat: async ({ referral, signIn }, provide) =>
+    provide(async (page, user) => {
       await signIn(page, user);
       await openReferral(page, referral.patientLast, 'Chat');
     }),
-  addHistory: async ({ backend, referral, teammate }, use) =>
-    use(count =>
+  addHistory: async ({ backend, referral, teammate }, provide) =>
+    provide(count =>
       insertMessages(backend, { referral, author: teammate.user, count }),
     ),
 });

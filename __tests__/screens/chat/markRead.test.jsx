@@ -1,5 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { Button, View } from 'react-native';
 
 import { ChatTab } from '../../../src/screens/chat/ChatTab';
 import { appStateChanged } from '../../../src/store/appStatusSlice';
@@ -13,7 +19,18 @@ import {
   REFERRAL_ID,
 } from '../../support/chat';
 import { getButton, renderChat } from '../../support/renderChat';
-import { renderScreen } from '../../support/renderWithProviders';
+import { renderWithProviders } from '../../support/renderWithProviders';
+
+const Stack = createNativeStackNavigator();
+
+function ChatScreen({ navigation }) {
+  return (
+    <>
+      <Button title="Open cover" onPress={() => navigation.push('Cover')} />
+      <ChatTab referralId={REFERRAL_ID} />
+    </>
+  );
+}
 
 const getUnreadCount = ({ store }) =>
   selectReferral(store.getState(), REFERRAL_ID).unreadCount;
@@ -56,14 +73,15 @@ test.each([
 });
 
 test('leaves a message unread under another screen', async () => {
-  let navigation;
-  function ChatScreen({ route }) {
-    navigation = useNavigation();
-    return route.params ? null : <ChatTab referralId={REFERRAL_ID} />;
-  }
   const runtime = await createChatRuntime();
-  await renderScreen(ChatScreen, runtime);
-  await act(async () => navigation.push('ScreenUnderTest', { isCover: true }));
+  await renderWithProviders(
+    <Stack.Navigator>
+      <Stack.Screen name="Chat" component={ChatScreen} />
+      <Stack.Screen name="Cover" component={View} />
+    </Stack.Navigator>,
+    runtime,
+  );
+  await userEvent.press(getButton('Open cover'));
 
   await receiveMessage(runtime);
 

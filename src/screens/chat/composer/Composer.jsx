@@ -106,7 +106,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
-    fieldSizing: 'content',
   },
   send: { marginBottom: 1 },
 });
