@@ -41,3 +41,8 @@ body.framed {
 [data-testid='overlay-layer'] {
   overflow: clip;
 }
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
