@@ -12,6 +12,7 @@ from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from porchlight.database import force_custom_plans
 from porchlight.errors import InvalidFieldsError
 from porchlight.schemas import Instant, Schema, Text
 
@@ -73,6 +74,7 @@ async def fetch_page(
         last_key = decode_cursor(params.cursor, cursor_type)
         statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
     ordering = [column.desc() if descending else column.asc() for column in order_by]
+    await force_custom_plans(db)
     rows = await db.scalars(statement.order_by(*ordering).limit(params.limit + 1))
     return split_page(
         rows.all(),

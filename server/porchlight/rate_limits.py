@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.clock import get_current_time
+from porchlight.database import execute_statement
 from porchlight.errors import RateLimitedError
 from porchlight.orm import Base
 
@@ -55,8 +56,8 @@ def count_seconds_until(instant: datetime) -> int:
 async def consume_rate_limit(db: AsyncSession, limit: RateLimit, *, subject: object) -> None:
     """Count one request by `subject`, locking its counter. Raises RateLimitedError past `limit`."""
     now = get_current_time()
-    connection = await db.connection()
-    result = await connection.execute(
+    result = await execute_statement(
+        db,
         INCREMENT_COUNTER,
         {"counter_key": limit.build_key(subject), "now": now, "window_end": now + limit.window},
     )

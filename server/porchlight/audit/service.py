@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from porchlight.audit.models import ActorType, AuditAction, AuditEvent
 from porchlight.audit.schemas import AuditEventParams, AuditEventResponse
 from porchlight.clock import get_current_time
+from porchlight.database import execute_statement
 from porchlight.pagination import Page, fetch_page
 
 INSERT_AUDIT_EVENT = insert(AuditEvent)
@@ -32,8 +33,8 @@ async def record_audit_event(
     The actor is `user_id`, or else the platform. `resource_id` names the document, flag, member or
     other record acted on. `details` holds IDs, counts and enum values, never free text.
     """
-    connection = await db.connection()
-    await connection.execute(
+    await execute_statement(
+        db,
         INSERT_AUDIT_EVENT,
         {
             "id": uuid4(),

@@ -11,6 +11,7 @@ from porchlight.agencies.models import Branch, User
 from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
 from porchlight.clock import get_current_time
+from porchlight.database import force_custom_plans
 from porchlight.insights.queries import SELECT_COUNTS, SELECT_FIRST_ACTION_TIMES
 from porchlight.insights.schemas import (
     Conversion,
@@ -52,6 +53,7 @@ async def load_insights(db: AsyncSession, *, user: User, days: InsightsPeriod) -
         build_visibility_condition(user),
         *build_date_conditions(from_date=dates[0], to_date=today),
     ]
+    await force_custom_plans(db)
     rows = (await db.execute(SELECT_COUNTS.where(*conditions))).all()
     first_action = await db.execute(SELECT_FIRST_ACTION_TIMES.where(*conditions))
     await record_audit_event(

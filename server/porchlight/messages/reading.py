@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from porchlight.agencies.models import User
 from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
+from porchlight.database import execute_statement, force_custom_plans
 from porchlight.messages.models import Message
 from porchlight.messages.queries import ADVANCE_READ_POSITION, SELECT_MESSAGES
 from porchlight.messages.schemas import MessagePageParams, ReadPositionResponse
@@ -39,6 +40,7 @@ async def list_messages(
         statement = statement.order_by(Message.sequence.desc())
     else:
         statement = statement.where(Message.sequence > since).order_by(Message.sequence)
+    await force_custom_plans(db)
     messages, next_cursor = split_page(
         (await db.scalars(statement)).all(),
         limit=params.limit,
@@ -62,8 +64,8 @@ async def mark_thread_read(
 ) -> ReadPositionResponse:
     """Mark the messages up to `sequence` read, with their reply and mention notifications."""
     referral = await get_visible_referral(db, user=user, referral_id=referral_id)
-    connection = await db.connection()
-    result = await connection.execute(
+    result = await execute_statement(
+        db,
         ADVANCE_READ_POSITION,
         {
             "new_user_id": user.id,

@@ -10,6 +10,7 @@ from porchlight.agencies.models import User
 from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
 from porchlight.clock import get_current_time
+from porchlight.database import execute_statement
 from porchlight.messages.errors import InvalidMentionError, InvalidReplyError
 from porchlight.messages.models import Message
 from porchlight.messages.queries import APPEND_MESSAGE, SELECT_ID_BY_CLIENT_ID, SELECT_MESSAGES
@@ -78,8 +79,8 @@ async def find_stored_message(
     db: AsyncSession, *, author_id: UUID, request: MessageRequest
 ) -> Message | None:
     """Return the message that an earlier copy of `request` stored, if any."""
-    connection = await db.connection()
-    message_id = await connection.scalar(
+    result = await execute_statement(
+        db,
         SELECT_ID_BY_CLIENT_ID,
         {
             "referral_id": request.referral_id,
@@ -87,6 +88,7 @@ async def find_stored_message(
             "client_id": request.client_id,
         },
     )
+    message_id = result.scalar()
     if message_id is None:
         return None
     return await db.scalar(SELECT_MESSAGES.where(Message.id == message_id))
@@ -97,8 +99,7 @@ async def append_message(db: AsyncSession, message: Message) -> None:
     parameters = {
         f"new_{column.key}": getattr(message, column.key) for column in Message.__table__.columns
     }
-    connection = await db.connection()
-    await connection.execute(APPEND_MESSAGE, {**parameters, "new_user_id": message.author_id})
+    await execute_statement(db, APPEND_MESSAGE, {**parameters, "new_user_id": message.author_id})
 
 
 async def get_reply_target(db: AsyncSession, request: MessageRequest) -> Message | None:

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.agencies.models import User
 from porchlight.clock import get_current_time
+from porchlight.database import execute_statement
 from porchlight.messages.models import Message
 from porchlight.notifications.models import Escalation, Notification, NotificationKind
 from porchlight.realtime.events import publish_notifications_created
@@ -18,6 +19,9 @@ from porchlight.referrals.viewers import SELECT_VIEWER_IDS, list_viewer_ids
 
 BACKFILL_AGE = timedelta(hours=24)
 EMAIL_DELAY = timedelta(minutes=1)
+
+INSERT_ESCALATION = insert(Escalation)
+INSERT_NOTIFICATION = insert(Notification)
 
 
 def is_backfill(referral: Referral) -> bool:
@@ -29,7 +33,7 @@ async def notify_new_referral(db: AsyncSession, *, referral: Referral) -> None:
     if is_backfill(referral):
         return
     viewer_ids = await list_viewer_ids(db, referral=referral)
-    await db.execute(insert(Escalation), {"referral_id": referral.id})
+    await execute_statement(db, INSERT_ESCALATION, {"referral_id": referral.id})
     await create_notifications(
         db, kinds=dict.fromkeys(viewer_ids, NotificationKind.NEW_REFERRAL), referral_id=referral.id
     )
@@ -90,8 +94,9 @@ async def create_notifications(
         return
     now = get_current_time()
     notification_ids = [uuid4() for _ in kinds]
-    await db.execute(
-        insert(Notification),
+    await execute_statement(
+        db,
+        INSERT_NOTIFICATION,
         [
             {
                 "id": notification_id,

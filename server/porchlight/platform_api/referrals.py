@@ -9,8 +9,7 @@ from porchlight.eligibility.service import save_eligibility
 from porchlight.pagination import Page
 from porchlight.referrals.access import ExternalId, get_referral_by_external_id
 from porchlight.referrals.intake import save_referral
-from porchlight.referrals.models import Referral
-from porchlight.referrals.queries import get_detail
+from porchlight.referrals.queries import get_agency_detail
 from porchlight.referrals.readback import (
     UpdatedReferralsParams,
     read_agency_referral,
@@ -31,12 +30,12 @@ async def put_platform_referral(
     response: Response,
 ) -> ReferralDetail:
     """Create or replace the platform's fields. Status, flags and chat never change."""
-    referral, is_created = await save_referral(
+    _, is_created = await save_referral(
         db, agency_id=agency.id, external_id=external_id, request=body
     )
     if is_created:
         response.status_code = 201
-    return await get_detail(db, Referral.id == referral.id, viewer_id=None)
+    return await get_agency_detail(db, agency_id=agency.id, external_id=external_id)
 
 
 @router.put("/{externalId}/eligibility", responses={201: {"model": EligibilityResponse}})
@@ -65,7 +64,7 @@ async def update_platform_status(
         db, agency_id=agency.id, external_id=external_id, for_update=True
     )
     await change_status_at_desk(db, referral, change=body)
-    return await get_detail(db, Referral.id == referral.id, viewer_id=None)
+    return await get_agency_detail(db, agency_id=agency.id, external_id=external_id)
 
 
 @router.get("")

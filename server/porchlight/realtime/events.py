@@ -8,6 +8,8 @@ from pydantic import BaseModel, Field, TypeAdapter
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from porchlight.database import execute_statement
+
 CHANNEL = "porchlight_events"
 # A NOTIFY payload must stay under 8,000 bytes.
 MAX_IDS_PER_EVENT = 150
@@ -70,8 +72,7 @@ def parse_event(payload: str) -> Event:
 
 async def publish_event(db: AsyncSession, event: Event) -> None:
     """Send `event` to every process when the caller's transaction commits."""
-    connection = await db.connection()
-    await connection.execute(NOTIFY, {"payload": event.model_dump_json()})
+    await execute_statement(db, NOTIFY, {"payload": event.model_dump_json()})
 
 
 async def publish_notifications_created(db: AsyncSession, notification_ids: Sequence[UUID]) -> None:

@@ -8,11 +8,12 @@ from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
 from porchlight.checklist.service import load_checklists
 from porchlight.clock import get_current_time
+from porchlight.database import force_custom_plans
 from porchlight.documents.queries import list_documents_by_referral
 from porchlight.emails.queries import list_email_summaries_by_referral
 from porchlight.intake_warnings.service import list_warnings_by_referral
 from porchlight.records.schemas import OfflineSnapshot, ReferralRecord
-from porchlight.referrals.access import build_visibility_condition
+from porchlight.referrals.access import IS_VISIBLE, build_viewer_parameters
 from porchlight.referrals.children import list_children_by_referral
 from porchlight.referrals.models import Flag, StatusChange
 from porchlight.referrals.queries import SELECT_DETAILS, get_ids, list_details
@@ -22,7 +23,9 @@ from porchlight.search.schemas import SearchSort
 
 SNAPSHOT_SIZE = 500
 
-SELECT_NEWEST_DETAILS = ORDERINGS[SearchSort.NEWEST].apply(SELECT_DETAILS).limit(SNAPSHOT_SIZE)
+SELECT_NEWEST_DETAILS = (
+    ORDERINGS[SearchSort.NEWEST].apply(SELECT_DETAILS.where(IS_VISIBLE)).limit(SNAPSHOT_SIZE)
+)
 SELECT_STATUS_CHANGES = select(StatusChange).order_by(StatusChange.at, StatusChange.id)
 SELECT_FLAGS = select(Flag).order_by(Flag.created_at.desc(), Flag.id.desc())
 
@@ -30,8 +33,8 @@ SELECT_FLAGS = select(Flag).order_by(Flag.created_at.desc(), Flag.id.desc())
 async def load_snapshot(db: AsyncSession, *, user: User) -> OfflineSnapshot:
     """Return the records of the newest referrals that `user` can see."""
     generated_at = get_current_time()
-    statement = SELECT_NEWEST_DETAILS.where(build_visibility_condition(user))
-    referrals = await list_details(db, statement, viewer_id=user.id)
+    await force_custom_plans(db)
+    referrals = await list_details(db, SELECT_NEWEST_DETAILS, build_viewer_parameters(user))
     records = await load_records(db, user=user, referrals=referrals)
     await record_audit_event(
         db,

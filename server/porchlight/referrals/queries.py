@@ -6,17 +6,17 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Select, bindparam, func, select
+from sqlalchemy import JSON, Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from porchlight.agencies.models import Branch, User
 from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
 from porchlight.clock import get_current_time
+from porchlight.database import Parameters, execute_statement
 from porchlight.errors import NotFoundError
 from porchlight.messages.models import ReadPosition
-from porchlight.referrals.access import build_visibility_condition
+from porchlight.referrals.access import HAS_EXTERNAL_ID, IS_VISIBLE_WITH_ID, build_viewer_parameters
 from porchlight.referrals.deadline import build_assessment_deadline, has_assessment_deadline
 from porchlight.referrals.enums import ReferralStatus
 from porchlight.referrals.models import Eligibility, Referral
@@ -27,12 +27,19 @@ from porchlight.referrals.transitions import ALLOWED_STATUSES
 SUMMARY_LIST = TypeAdapter(list[ReferralSummary])
 DETAIL_LIST = TypeAdapter(list[ReferralDetail])
 
-ReferralEligibility = aliased(Eligibility, name="eligibility")
+# The platform has no read positions.
+PLATFORM_PARAMETERS: dict[str, object] = {"viewer_id": None}
 
 # A subquery, unlike a join, runs only for the rows that remain after LIMIT.
 LAST_READ_SEQUENCE = (
     select(ReadPosition.last_read_sequence)
     .where(ReadPosition.user_id == bindparam("viewer_id"), ReadPosition.referral_id == Referral.id)
+    .scalar_subquery()
+)
+ELIGIBILITY_ROW = Eligibility.metadata.tables[Eligibility.__tablename__].table_valued()
+ELIGIBILITY = (
+    select(func.to_json(ELIGIBILITY_ROW, type_=JSON))
+    .where(Eligibility.referral_id == Referral.id)
     .scalar_subquery()
 )
 
@@ -72,38 +79,47 @@ SELECT_DETAILS = SELECT_SUMMARIES.add_columns(
     Referral.source_contact_phone,
     Referral.channel,
     Branch.code.label("branch_code"),
-    ReferralEligibility,
-).outerjoin_from(Referral, ReferralEligibility)
+    ELIGIBILITY.label("eligibility"),
+)
+SELECT_VISIBLE_DETAIL = SELECT_DETAILS.where(IS_VISIBLE_WITH_ID)
+SELECT_DETAIL_BY_EXTERNAL_ID = SELECT_DETAILS.where(HAS_EXTERNAL_ID)
 
 
 async def list_summaries(
-    db: AsyncSession, statement: Select[*tuple[Any, ...]], *, viewer_id: UUID
+    db: AsyncSession, statement: Select[*tuple[Any, ...]], parameters: Parameters
 ) -> list[ReferralSummary]:
-    """Run `statement`, which narrows SELECT_SUMMARIES."""
-    return SUMMARY_LIST.validate_python(await fetch_fields(db, statement, viewer_id=viewer_id))
+    """Run `statement`, which narrows SELECT_SUMMARIES. `parameters` includes `viewer_id`."""
+    return SUMMARY_LIST.validate_python(await fetch_fields(db, statement, parameters))
 
 
 async def list_details(
-    db: AsyncSession, statement: Select[*tuple[Any, ...]], *, viewer_id: UUID | None
+    db: AsyncSession, statement: Select[*tuple[Any, ...]], parameters: Parameters
 ) -> list[ReferralDetail]:
-    """Run `statement`, which narrows SELECT_DETAILS. A `viewer_id` of None is the platform."""
-    return DETAIL_LIST.validate_python(await fetch_fields(db, statement, viewer_id=viewer_id))
+    """Run `statement`, which narrows SELECT_DETAILS. `parameters` includes `viewer_id`."""
+    return DETAIL_LIST.validate_python(await fetch_fields(db, statement, parameters))
 
 
 async def get_detail(
-    db: AsyncSession, *conditions: ColumnElement[bool], viewer_id: UUID | None
+    db: AsyncSession, statement: Select[*tuple[Any, ...]], parameters: Parameters
 ) -> ReferralDetail:
-    """Return the referral that satisfies `conditions`. Raises NotFoundError."""
-    details = await list_details(db, SELECT_DETAILS.where(*conditions), viewer_id=viewer_id)
+    """Return the referral with the session's pending changes. Raises NotFoundError."""
+    await db.flush()
+    details = await list_details(db, statement, parameters)
     if not details:
         raise NotFoundError
     return details[0]
 
 
 async def get_visible_detail(db: AsyncSession, *, user: User, referral_id: UUID) -> ReferralDetail:
-    return await get_detail(
-        db, Referral.id == referral_id, build_visibility_condition(user), viewer_id=user.id
-    )
+    parameters = build_viewer_parameters(user) | {"referral_id": referral_id}
+    return await get_detail(db, SELECT_VISIBLE_DETAIL, parameters)
+
+
+async def get_agency_detail(
+    db: AsyncSession, *, agency_id: UUID, external_id: str
+) -> ReferralDetail:
+    parameters = PLATFORM_PARAMETERS | {"agency_id": agency_id, "external_id": external_id}
+    return await get_detail(db, SELECT_DETAIL_BY_EXTERNAL_ID, parameters)
 
 
 async def read_referral(
@@ -127,10 +143,10 @@ def get_ids(referrals: Sequence[ReferralSummary]) -> list[UUID]:
 
 
 async def fetch_fields(
-    db: AsyncSession, statement: Select[*tuple[Any, ...]], *, viewer_id: UUID | None
+    db: AsyncSession, statement: Select[*tuple[Any, ...]], parameters: Parameters
 ) -> list[dict[str, Any]]:
     """Return the columns of each row by name, with the fields that the rules derive from them."""
-    result = await db.execute(statement, {"viewer_id": viewer_id})
+    result = await execute_statement(db, statement, parameters)
     names = list(result.keys())
     now = get_current_time()
     return [add_derived_fields(dict(zip(names, row, strict=True)), now=now) for row in result.all()]

@@ -7,9 +7,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchlight.audit.models import AuditAction
 from porchlight.audit.service import record_audit_event
+from porchlight.database import force_custom_plans
 from porchlight.pagination import INSTANT_CURSOR, Page, PageParams, decode_cursor, split_page
 from porchlight.referrals.models import Referral
-from porchlight.referrals.queries import SELECT_DETAILS, get_detail, get_ids, list_details
+from porchlight.referrals.queries import (
+    PLATFORM_PARAMETERS,
+    SELECT_DETAILS,
+    get_agency_detail,
+    get_ids,
+    list_details,
+)
 from porchlight.referrals.schemas import ReferralDetail
 from porchlight.schemas import Instant
 
@@ -22,9 +29,7 @@ async def read_agency_referral(
     db: AsyncSession, *, agency_id: UUID, external_id: str
 ) -> ReferralDetail:
     """Raises NotFoundError."""
-    referral = await get_detail(
-        db, Referral.agency_id == agency_id, Referral.external_id == external_id, viewer_id=None
-    )
+    referral = await get_agency_detail(db, agency_id=agency_id, external_id=external_id)
     await record_audit_event(
         db, action=AuditAction.REFERRAL_READ, agency_id=agency_id, referral_id=referral.id
     )
@@ -43,8 +48,9 @@ async def read_updated_referrals(
         statement = statement.where(tuple_(Referral.updated_at, Referral.id) > last_key)
     statement = statement.order_by(Referral.updated_at, Referral.id).limit(params.limit + 1)
 
+    await force_custom_plans(db)
     referrals, next_cursor = split_page(
-        await list_details(db, statement, viewer_id=None),
+        await list_details(db, statement, PLATFORM_PARAMETERS),
         limit=params.limit,
         get_sort_key=lambda referral: (referral.updated_at, referral.id),
     )

@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, tuple_
 
 from porchlight.pagination import INSTANT_CURSOR, decode_cursor
 from porchlight.referrals.models import MISSING_START_DATE, Referral
@@ -22,14 +22,13 @@ class Ordering:
     cursor_type: TypeAdapter[Any]
     is_descending: bool = False
 
-    def apply(
-        self, statement: Select[*tuple[Any, ...]], *, cursor: str | None = None
-    ) -> Select[*tuple[Any, ...]]:
-        """Return `statement` in this order, starting after `cursor`."""
-        if cursor:
-            key = tuple_(self.column, Referral.id)
-            last_key = decode_cursor(cursor, self.cursor_type)
-            statement = statement.where(key < last_key if self.is_descending else key > last_key)
+    def build_cursor_condition(self, cursor: str) -> ColumnElement[bool]:
+        """Return the condition that selects the referrals after `cursor`."""
+        key = tuple_(self.column, Referral.id)
+        last_key: tuple[date, UUID] = decode_cursor(cursor, self.cursor_type)
+        return key < last_key if self.is_descending else key > last_key
+
+    def apply(self, statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
         if self.is_descending:
             return statement.order_by(self.column.desc(), Referral.id.desc())
         return statement.order_by(self.column, Referral.id)
