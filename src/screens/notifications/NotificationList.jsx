@@ -13,6 +13,7 @@ import {
   ListSkeleton,
 } from '../../components/common';
 import { getErrorMessage } from '../../constants/errorMessages';
+import { useNewestItemInView } from '../../hooks/useNewestItemInView';
 import { buildReferralParams } from '../../navigation/buildReferralParams';
 import { selectIsOnline } from '../../store/appStatusSlice';
 import {
@@ -26,9 +27,6 @@ import {
 import { spacing } from '../../theme';
 import { NotificationCard } from './NotificationCard';
 
-// A new notification scrolls into view only for someone who is at the top of the list.
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 24 };
-
 const getCardKey = notification => notification.id;
 
 export function NotificationList() {
@@ -41,6 +39,7 @@ export function NotificationList() {
   const [isRefreshing, setIsRefreshing] = useState(false);
   /** @type {['idle' | 'loading' | 'failed', Function]} */
   const [pagingStatus, setPagingStatus] = useState('idle');
+  const scrollProps = useNewestItemInView(items[0]?.id);
   const hasNextPage = isOnline && nextCursor !== null;
 
   const openNotification = useCallback(
@@ -120,6 +119,7 @@ export function NotificationList() {
         />
       )}
       <FlashList
+        {...scrollProps}
         testID="notification-list"
         data={items}
         renderItem={renderCard}
@@ -130,7 +130,6 @@ export function NotificationList() {
         onEndReachedThreshold={2}
         refreshing={isRefreshing}
         onRefresh={refreshList}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
       />
     </>

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { OfflineBanner } from '../../components/app/OfflineBanner';
 import { Button, Screen, TabHeader } from '../../components/common';
 import { useAction } from '../../hooks/useAction';
-import { useOfflineProps } from '../../hooks/useOfflineProps';
+import { selectIsOnline } from '../../store/appStatusSlice';
 import { selectNotificationList } from '../../store/notifications/notificationsSlice';
 import { markAllNotificationsRead } from '../../store/notifications/notificationThunks';
 import { formatNumber } from '../../utils/formatNumber';
@@ -18,7 +18,7 @@ function formatSubtitle({ unreadCount, items }) {
 
 export function NotificationsScreen() {
   const list = useSelector(selectNotificationList);
-  const offlineProps = useOfflineProps('When online');
+  const isOnline = useSelector(selectIsOnline);
   const { runAction, isPending } = useAction();
 
   return (
@@ -33,7 +33,8 @@ export function NotificationsScreen() {
               variant="text"
               isCompact
               isPending={isPending}
-              {...offlineProps}
+              // The offline banner below the header gives the reason.
+              disabled={!isOnline}
               onPress={() => runAction(markAllNotificationsRead())}
             />
           )
