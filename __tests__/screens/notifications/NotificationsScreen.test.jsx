@@ -85,7 +85,7 @@ test('a tap marks only that notification read', async () => {
   expect(screen.getByText('1 unread')).toBeOnTheScreen();
 });
 
-test('Mark all read also covers the pages that are not loaded', async () => {
+test('Mark all read sends no filter, to cover the pages that are not loaded', async () => {
   await renderLoaded([buildNotification(), buildNotification()]);
 
   await userEvent.press(getButton('Mark all read'));
