@@ -1,6 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/findChromium.mjs';
 
+/** Seeds the data and signs in the phones that the scenes in dev/screenshots/ start from. */
+export const SCENE_SETUP_PROJECT = {
+  name: 'scene setup',
+  testDir: 'dev/screenshots',
+  testMatch: 'scenes.setup.mjs',
+};
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.mjs',

@@ -25,7 +25,7 @@ function buildUpdate({ table, column, referralColumn = 'referral_id' }) {
 }
 
 /** Moves each timestamp that the server wrote during one of `steps` to that step's `scenarioTime`. */
-export async function backdateSteps({ settings }, steps) {
+export async function backdateSteps({ settings }, { steps, now }) {
   for (const timestampColumn of TIMESTAMP_COLUMNS) {
     await executeSql(settings.DATABASE_URL, buildUpdate(timestampColumn), [
       JSON.stringify(steps),
@@ -34,7 +34,7 @@ export async function backdateSteps({ settings }, steps) {
   await executeSql(
     settings.DATABASE_URL,
     `UPDATE notifications SET read_at = created_at, email_due_at = NULL
-     WHERE referral_id = ANY($1) AND created_at < now() - interval '2 hours'`,
-    [steps.map(step => step.referralId)],
+     WHERE referral_id = ANY($1) AND created_at < $2::timestamptz - interval '2 hours'`,
+    [steps.map(step => step.referralId), now],
   );
 }

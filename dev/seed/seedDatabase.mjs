@@ -79,10 +79,10 @@ export async function isSeeded({ settings }) {
 }
 
 /**
- * Creates the sample agency and the empty agency through the platform and staff APIs.
+ * Creates the sample agency and the empty agency through the platform and staff APIs, as of `now`.
  * Returns the sample agency's `apiKey`, its `platform` client, and its `members` by username.
  */
-export async function seedDatabase(backend) {
+export async function seedDatabase(backend, now = new Date()) {
   const [agency] = await Promise.all([
     seedAgency(backend, SAMPLE_AGENCY),
     seedAgency(backend, EMPTY_AGENCY),
@@ -91,7 +91,7 @@ export async function seedDatabase(backend) {
     connectStaffClient(backend, member),
   );
   const context = {
-    now: new Date(),
+    now,
     platform: agency.platform,
     staff,
     steps: [],
@@ -104,6 +104,6 @@ export async function seedDatabase(backend) {
     () => seedSavedViews(staff.dana),
   ]);
   await Promise.all(Object.values(staff).map(client => client.close()));
-  await backdateSteps(backend, context.steps);
+  await backdateSteps(backend, context);
   return agency;
 }

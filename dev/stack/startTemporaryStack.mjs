@@ -41,7 +41,7 @@ export async function startTemporaryStack({ onOutput = () => {} } = {}) {
       outputDirectory,
     });
     services.push(preview);
-    return { backend, previewUrl: preview.previewUrl, stop };
+    return { backend, directory, previewUrl: preview.previewUrl, stop };
   } catch (error) {
     await stop();
     throw error;

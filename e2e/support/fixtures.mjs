@@ -8,7 +8,7 @@ import { completeSignIn } from './signInScreens.mjs';
 export { expect };
 export { createNumberedPdf } from '../../dev/fixtures/createPdf.mjs';
 
-const getStack = () => JSON.parse(process.env.E2E_STACK);
+export const getStack = () => JSON.parse(process.env.E2E_STACK);
 
 export const test = base.extend({
   baseURL: ({}, use) => use(getStack().previewUrl),

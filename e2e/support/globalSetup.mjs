@@ -7,12 +7,12 @@ export default async function setUpStack(config) {
   const [{ outputDir }] = config.projects;
   const logPath = path.join(outputDir, 'server.log');
 
-  const { backend, previewUrl, stop } = await startTemporaryStack({
+  const { stop, ...stack } = await startTemporaryStack({
     onOutput(name, line) {
       mkdirSync(outputDir, { recursive: true });
       appendFileSync(logPath, `[${name}] ${line}\n`);
     },
   });
-  process.env.E2E_STACK = JSON.stringify({ backend, previewUrl });
+  process.env.E2E_STACK = JSON.stringify({ ...stack, startedAt: Date.now() });
   return stop;
 }
