@@ -1,0 +1,81 @@
+import {
+  asCoordinator,
+  configureDevice,
+  defineScene,
+  goOffline,
+  holdRequests,
+  launch,
+  launchSignedOut,
+  reload,
+  typeText,
+  waitForText,
+} from './steps.mjs';
+
+const submitEmail = email =>
+  defineScene(typeText('Work email', email), 'Send code');
+
+// An address at a linked domain reaches Code Entry without being a member's.
+const openCodeEntry = email => defineScene(launchSignedOut, submitEmail(email));
+
+const sendMalformedInsights = ({ page }) =>
+  page.route(/\/insights/, route =>
+    route.fulfill({ json: { referralCount: 1 } }),
+  );
+
+export const ACCOUNT_SCENES = {
+  'sign-in': launchSignedOut,
+  'sign-in-loading': defineScene(
+    launchSignedOut,
+    holdRequests(/\/auth\/code/),
+    submitEmail('dana@lakeshore.example'),
+  ),
+  'sign-in-error': defineScene(
+    launchSignedOut,
+    submitEmail('dana@unlinked.example'),
+  ),
+  'sign-in-offline': defineScene(
+    launchSignedOut,
+    goOffline,
+    waitForText("You're offline"),
+  ),
+  'sign-in-expired': launch('coordinator', 45),
+  'code-entry': openCodeEntry('robin@lakeshore.example'),
+  'code-entry-long-names': openCodeEntry(
+    'maximiliana.featherstonehaugh@visitingnurseandhospiceassociation.example',
+  ),
+  'code-entry-error': defineScene(
+    openCodeEntry('casey@lakeshore.example'),
+    typeText('Verification code', '000000'),
+    waitForText('attempts left'),
+  ),
+  'biometric-setup': launch('firstSignIn'),
+  'biometric-setup-no-passcode': defineScene(
+    launch('firstSignIn'),
+    configureDevice({ biometricMethod: 'none' }),
+    reload,
+    waitForText('Set a passcode first'),
+  ),
+  lock: defineScene(asCoordinator, 'Settings', 'Lock now'),
+  'lock-error': defineScene(
+    asCoordinator,
+    configureDevice({ biometricResult: false }),
+    reload,
+    waitForText("We couldn't confirm"),
+  ),
+  'idle-warning': defineScene(
+    asCoordinator,
+    phone => phone.waitUntilIdle(),
+    ({ page }) => page.clock.fastForward('28:30'),
+    waitForText('Still there?'),
+  ),
+  'access-ended': defineScene(
+    launch('removed'),
+    waitForText('Your agency access has ended.'),
+  ),
+  crash: defineScene(
+    sendMalformedInsights,
+    asCoordinator,
+    'Insights',
+    waitForText('Restart Porchlight'),
+  ),
+};

@@ -1,0 +1,45 @@
+import {
+  chooseMessageAction,
+  getComposer,
+  getMessage,
+} from '../../../e2e/support/chat.mjs';
+import {
+  defineScene,
+  failRequests,
+  goOffline,
+  holdRequests,
+  openFullReferral,
+  openLongReferral,
+  openNewReferral,
+} from './steps.mjs';
+
+const MESSAGES_URL = /\/messages(\?|$)/;
+const MESSAGE_TEXT =
+  'Please ask the daughter to have the medication bottles out.';
+const LONG_PRESS_MS = 700;
+
+const openChat = defineScene(openFullReferral, 'Chat');
+const openLongChat = defineScene(openLongReferral, 'Chat');
+const typeMessage =
+  text =>
+  ({ page }) =>
+    getComposer(page).pressSequentially(text);
+
+export const CHAT_SCENES = {
+  chat: openChat,
+  'chat-loading': defineScene(holdRequests(MESSAGES_URL), openChat),
+  'chat-empty': defineScene(openNewReferral, 'Chat'),
+  'chat-error': defineScene(failRequests(MESSAGES_URL), openChat),
+  'chat-offline': defineScene(openChat, goOffline),
+  'chat-long-names': defineScene(openLongChat, typeMessage('@')),
+  'chat-mention': defineScene(openChat, typeMessage('Will do. @')),
+  'chat-menu': defineScene(openChat, ({ page }) =>
+    getMessage(page, MESSAGE_TEXT).click({ delay: LONG_PRESS_MS }),
+  ),
+  'chat-reply': defineScene(
+    openChat,
+    ({ page }) => chooseMessageAction(page, MESSAGE_TEXT, 'Reply'),
+    typeMessage('I’ll call her now.'),
+  ),
+  'chat-missing-items': defineScene(openFullReferral, 'Request missing items'),
+};

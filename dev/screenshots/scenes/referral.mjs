@@ -1,0 +1,74 @@
+import {
+  defineScene,
+  failRequests,
+  goOffline,
+  holdRequests,
+  openFullReferral,
+  openLongReferral,
+  openNewReferral,
+  openReferral,
+  withNothingCached,
+} from './steps.mjs';
+
+const RECORD_URL = /\/(record|timeline|offline-snapshot)/;
+const EMAILS_URL = /\/emails/;
+
+const openUncachedReferral = defineScene(withNothingCached, /Okafor/);
+const openEmail = defineScene(openFullReferral, 'Emails', /Re: Home health/);
+const scrollDown = async ({ page }) => {
+  await page.getByRole('heading', { name: 'Patient', exact: true }).hover();
+  await page.mouse.wheel(0, 300);
+};
+
+export const REFERRAL_SCENES = {
+  'referral-details': openFullReferral,
+  'referral-details-scrolled': defineScene(openFullReferral, scrollDown),
+  'referral-details-loading': defineScene(
+    holdRequests(RECORD_URL),
+    openUncachedReferral,
+  ),
+  'referral-details-error': defineScene(
+    failRequests(RECORD_URL),
+    openUncachedReferral,
+  ),
+  'referral-details-offline': defineScene(openFullReferral, goOffline),
+  'referral-details-long-names': openLongReferral,
+  'referral-details-warnings': openReferral('R-10489'),
+  'referral-details-declined': openReferral('R-10424'),
+  'referral-unavailable': defineScene(
+    failRequests(RECORD_URL, 404, 'not_found'),
+    openUncachedReferral,
+  ),
+  'referral-status': defineScene(openFullReferral, 'Change status'),
+  'referral-status-decline': defineScene(
+    openLongReferral,
+    'Change status',
+    'Declined',
+  ),
+  'referral-status-admit': defineScene(
+    openReferral('R-10469'),
+    'Change status',
+    'Admitted',
+    'Save',
+  ),
+  'referral-assign': defineScene(openNewReferral, 'Unassigned'),
+  'referral-checklist-item': defineScene(openFullReferral, 'Face-to-face'),
+
+  eligibility: defineScene(openFullReferral, 'Eligibility'),
+  'eligibility-ineligible': defineScene(openReferral('R-10479'), 'Eligibility'),
+  'eligibility-empty': defineScene(openNewReferral, 'Eligibility'),
+
+  flags: defineScene(openFullReferral, 'Flags'),
+  'flags-empty': defineScene(openNewReferral, 'Flags'),
+  'flags-offline': defineScene(openFullReferral, 'Flags', goOffline),
+  'flags-long-names': defineScene(openLongReferral, 'Flags'),
+  'flags-add': defineScene(openFullReferral, 'Flags', 'Add flag'),
+
+  emails: openEmail,
+  'emails-loading': defineScene(holdRequests(EMAILS_URL), openEmail),
+  'emails-empty': defineScene(openNewReferral, 'Emails'),
+  'emails-error': defineScene(failRequests(EMAILS_URL), openEmail),
+  'emails-offline': defineScene(failRequests(EMAILS_URL), openEmail, goOffline),
+  'emails-attachment': defineScene(openReferral('R-10479'), 'Emails'),
+  'emails-long-names': defineScene(openLongReferral, 'Emails'),
+};
