@@ -67,10 +67,15 @@ for (const [action, indicator] of [
   });
 }
 
-test('a new referral appears at the top without a refresh', async ({
+test('a new referral appears at the top of a full list without a refresh', async ({
   page,
   agency,
 }) => {
+  for (let index = 0; index < 12; index += 1) {
+    await agency.createReferral({ patientLast: `Patient${index}x` });
+  }
+  await expect(getReferralRow(page, 'Patient11x')).toBeVisible();
+
   await agency.createReferral({ patientLast: 'Brennan' });
 
   await expect(getReferralRow(page, 'Brennan')).toBeInViewport({ ratio: 1 });

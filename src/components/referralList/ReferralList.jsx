@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { getErrorMessage } from '../../constants/errorMessages';
+import { useNewestItemInView } from '../../hooks/useNewestItemInView';
 import { selectIsOnline } from '../../store/appStatusSlice';
 import { selectLastSyncedAt } from '../../store/session/sessionSlice';
 import { spacing } from '../../theme';
@@ -14,9 +15,6 @@ import { ReferralActionsSheet } from './ReferralActionsSheet';
 import { ReferralRow } from './ReferralRow';
 import { useHeldWhileTouched } from './useHeldWhileTouched';
 import { useReferralSearch } from './useReferralSearch';
-
-// A new referral scrolls into view only for someone who is at the top of the list.
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 24 };
 
 const getRowKey = referralId => referralId;
 
@@ -29,11 +27,11 @@ export function ReferralList({ search, emptyState }) {
   const [ids, onTouchChange] = useHeldWhileTouched(results.ids);
   const [menuReferral, setMenuReferral] = useState(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const listRef = useRef(null);
+  const { ref: listRef, onScroll } = useNewestItemInView(ids[0]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [search]);
+  }, [listRef, search]);
 
   const openReferral = useCallback(
     referralId => navigation.navigate('ReferralDetail', { referralId }),
@@ -106,7 +104,7 @@ export function ReferralList({ search, emptyState }) {
         onEndReachedThreshold={2}
         refreshing={isRefreshing}
         onRefresh={refreshList}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScroll={onScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
