@@ -94,7 +94,7 @@ test('a page past the limit is refused and deleted', async () => {
   }
 
   expect(getPages(runtime, referralId)).toHaveLength(MAX_SCAN_PAGES);
-  expect(await listFileNames()).toHaveLength(2 * MAX_SCAN_PAGES);
+  expect(await listFileNames()).toHaveLength(3 * MAX_SCAN_PAGES);
 });
 
 test.each([

@@ -61,7 +61,7 @@ test('crops before it rotates', async () => {
 test('deletes every intermediate file', async () => {
   setOversizedEncodingCount(3);
 
-  const { source, output } = await renderPage(
+  const { source, output, thumbnail } = await renderPage(
     device,
     buildPage({ rotation: 90 }),
   );
@@ -69,12 +69,13 @@ test('deletes every intermediate file', async () => {
   expect(await device.files.listFileNames()).toEqual([
     source.fileName,
     output.fileName,
+    thumbnail.fileName,
   ]);
 });
 
-test('deletes the intermediate file of a rotation that fails', async () => {
+test.each(['rotateImage', 'convertToJpeg'])('leaves no new file when %s fails', async methodName => {
   jest
-    .spyOn(device.images, 'rotateImage')
+    .spyOn(device.images, methodName)
     .mockRejectedValue(new Error('ENOSPC'));
   const page = buildPage({ rotation: 90 });
 

@@ -14,6 +14,7 @@ const ENCODINGS = [
   { maxDimension: 1100, quality: 0.3 },
 ];
 const INTERMEDIATE_QUALITY = 0.95;
+const THUMBNAIL_OPTIONS = { maxDimension: 320, quality: 0.7 };
 
 async function encodePage(
   { images, files },
@@ -35,20 +36,34 @@ async function encodePage(
   }
 }
 
-/**
- * Returns `page` with a new `output` of at most MAX_PAGE_BYTES, made from its `source`, `crop` and
- * `rotation`. Leaves no other new file.
- *
- * @returns {Promise<import('./scansSlice').ScanPage>}
- */
-export async function renderPage(device, page) {
+async function encodeWithinBudget(device, page) {
   for (const encoding of ENCODINGS) {
     const image = await encodePage(device, page, encoding);
     const sizeBytes = await device.files.getFileSize(image.fileName);
     if (sizeBytes <= MAX_PAGE_BYTES) {
-      return { ...page, output: { ...image, sizeBytes } };
+      return { ...image, sizeBytes };
     }
     await device.files.removeFile(image.fileName);
   }
   throw new Error(`Every encoding exceeds MAX_PAGE_BYTES=${MAX_PAGE_BYTES}`);
+}
+
+/**
+ * Returns `page` with a new `output` of at most MAX_PAGE_BYTES and its `thumbnail`, made from its
+ * `source`, `crop` and `rotation`. Leaves no other new file.
+ *
+ * @returns {Promise<import('./scansSlice').ScanPage>}
+ */
+export async function renderPage(device, page) {
+  const output = await encodeWithinBudget(device, page);
+  try {
+    const thumbnail = await device.images.convertToJpeg(
+      output.fileName,
+      THUMBNAIL_OPTIONS,
+    );
+    return { ...page, output, thumbnail };
+  } catch (error) {
+    await device.files.removeFile(output.fileName);
+    throw error;
+  }
 }

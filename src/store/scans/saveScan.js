@@ -19,8 +19,10 @@ export const saveScan = referralId => async (dispatch, getState) => {
   );
 
   dispatch(scanRemoved(referralId));
+  const workingFileNames = pages.flatMap(page => [
+    page.source.fileName,
+    page.thumbnail.fileName,
+  ]);
   // The scan is saved either way: the next launch repeats a cleanup that fails.
-  await dispatch(
-    removeUnusedFiles(pages.map(page => page.source.fileName)),
-  ).catch(() => {});
+  await dispatch(removeUnusedFiles(workingFileNames)).catch(() => {});
 };

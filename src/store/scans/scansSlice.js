@@ -13,6 +13,7 @@ export const MAX_SCAN_PAGES = 30;
  * @property {import('../../utils/cropGeometry').Crop} crop In the orientation of `source`.
  * @property {0 | 90 | 180 | 270} rotation Clockwise, applied after `crop`.
  * @property {StoredImage & {sizeBytes: number}} output The edited page, which is shown and uploaded.
+ * @property {StoredImage} thumbnail A small copy of `output`, so that a strip does not decode 30 full pages.
  *
  * @typedef {object} Scan
  * @property {string} referralId
@@ -91,6 +92,7 @@ export const {
 export const getPageFileNames = page => [
   page.source.fileName,
   page.output.fileName,
+  page.thumbnail.fileName,
 ];
 
 /** @returns {Scan | undefined} */
@@ -105,7 +107,7 @@ export const selectScans = createSelector(
   ({ _persist, ...scans }) => Object.values(scans),
 );
 
-/** The files of every unsaved scan: two for each page. */
+/** The files of every unsaved scan: three for each page. */
 export const selectScanFileNames = createSelector([selectScans], scans =>
   scans.flatMap(scan => scan.pages).flatMap(getPageFileNames),
 );

@@ -35,7 +35,7 @@ test('a double tap on the shutter takes one photo', async () => {
   });
 
   await screen.findByText('1 page');
-  expect(await runtime.device.files.listFileNames()).toHaveLength(2);
+  expect(await runtime.device.files.listFileNames()).toHaveLength(3);
 });
 
 test('disables the shutter at the page limit and says why', async () => {

@@ -145,7 +145,7 @@ describe('leaving', () => {
   });
 
   test.each([
-    ['Finish later', 2],
+    ['Finish later', 3],
     ['Discard scan', 0],
   ])(
     '%s closes the scanner and leaves %i files',

@@ -18,7 +18,7 @@ export function PageThumbnail({ page, index, isSelected, ...pressableProps }) {
       {...pressableProps}
     >
       <ImageView
-        fileName={page.output.fileName}
+        fileName={page.thumbnail.fileName}
         resizeMode="contain"
         style={styles.image}
       />
