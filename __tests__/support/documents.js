@@ -74,6 +74,7 @@ export function addScanPage({ store, device }, referralId) {
     id: buildId(),
     source: { fileName: device.controls.addFile() },
     output: { fileName: device.controls.addFile() },
+    thumbnail: { fileName: device.controls.addFile() },
   };
   store.dispatch(pageAdded({ referralId, clientId: buildId(), page }));
 }

@@ -73,16 +73,19 @@ test('deletes every intermediate file', async () => {
   ]);
 });
 
-test.each(['rotateImage', 'convertToJpeg'])('leaves no new file when %s fails', async methodName => {
-  jest
-    .spyOn(device.images, methodName)
-    .mockRejectedValue(new Error('ENOSPC'));
-  const page = buildPage({ rotation: 90 });
+test.each(['rotateImage', 'convertToJpeg'])(
+  'leaves no new file when %s fails',
+  async methodName => {
+    jest
+      .spyOn(device.images, methodName)
+      .mockRejectedValue(new Error('ENOSPC'));
+    const page = buildPage({ rotation: 90 });
 
-  await expect(renderPage(device, page)).rejects.toThrow('ENOSPC');
+    await expect(renderPage(device, page)).rejects.toThrow('ENOSPC');
 
-  expect(await device.files.listFileNames()).toEqual([page.source.fileName]);
-});
+    expect(await device.files.listFileNames()).toEqual([page.source.fileName]);
+  },
+);
 
 test('rejects a page that no encoding fits in the budget', async () => {
   jest.spyOn(device.files, 'getFileSize').mockResolvedValue(MAX_PAGE_BYTES + 1);
