@@ -42,5 +42,5 @@ test('confirming deletes them', async () => {
 test('canceling keeps them', async () => {
   await pressButton('Cancel');
 
-  expect(await runtime.device.files.listFileNames()).toHaveLength(5);
+  expect(await runtime.device.files.listFileNames()).toHaveLength(7);
 });

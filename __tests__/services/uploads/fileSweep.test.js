@@ -15,9 +15,9 @@ test.each([
     1,
   ],
   [
-    "spares both files of an unsaved scan's page",
+    "spares the three files of an unsaved scan's page",
     runtime => addScanPage(runtime, buildId()),
-    2,
+    3,
   ],
 ])('%s', async (_title, createFiles, expectedFileCount) => {
   const runtime = await createTestRuntime();
