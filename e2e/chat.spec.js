@@ -7,7 +7,8 @@ import {
 } from './support/chat.mjs';
 import { expect, test as baseTest } from './support/fixtures.mjs';
 import { clickButton, getReferralRow } from './support/inboxActions.mjs';
-import { openReferral, selectTab } from './support/referralDetail.mjs';
+import { waitForStoredRow } from './support/phoneStorage.mjs';
+import { openReferral } from './support/referralDetail.mjs';
 
 const test = baseTest.extend({
   referral: async ({ agency }, provide) =>
@@ -114,6 +115,7 @@ test('a cached thread stays readable offline, with the composer disabled', async
   await addHistory(2);
   await openChat(page, member);
   await expect(getMessage(page, 'Update 2')).toBeVisible();
+  await waitForStoredRow(page, new RegExp(`^threads/${referral.id}`));
 
   await network.goOffline();
   await page.reload();
@@ -132,7 +134,7 @@ test('a draft survives a reload', async ({
 }) => {
   await openChat(page, member);
   await getComposer(page).fill('Call the daughter first');
-  await selectTab(page, 'Details');
+  await waitForStoredRow(page, new RegExp(`^unsent/${referral.id}`));
 
   await page.reload();
   await openReferral(page, referral.patientLast, 'Chat');

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import {
+  appendOutbox,
   hasOlderMessages,
   isThreadLoaded,
   MAX_STORED_JSON_LENGTH,
@@ -103,4 +104,10 @@ test('stores fewer messages when they are long', () => {
     MAX_STORED_JSON_LENGTH,
   );
   expect(getSequences(stored).pop()).toBe(30);
+});
+
+test('lists a message once when it is also in the outbox', () => {
+  const outbox = [{ clientId: MESSAGES[0].clientId }];
+
+  expect(appendOutbox(MESSAGES, outbox)).toEqual(MESSAGES);
 });

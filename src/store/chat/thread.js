@@ -81,3 +81,10 @@ export function selectStoredThread(thread) {
   }
   return { ...thread, messages };
 }
+
+/** An app kill between two writes can leave an acknowledged message in the outbox too. */
+export function appendOutbox(messages, outbox) {
+  const isUnacknowledged = ({ clientId }) =>
+    !messages.some(message => message.clientId === clientId);
+  return [...messages, ...outbox.filter(isUnacknowledged)];
+}

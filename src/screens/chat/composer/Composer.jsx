@@ -26,9 +26,12 @@ export function Composer({ referralId, onSend }) {
   const restoredReplyRef = useRef(replyTo);
 
   useEffect(() => {
-    if (replyTo && replyTo !== restoredReplyRef.current) {
-      inputRef.current.focus();
+    if (!replyTo || replyTo === restoredReplyRef.current) {
+      return undefined;
     }
+    // The sheet that offered Reply dismisses the keyboard in this frame, as it starts to close.
+    const frameId = requestAnimationFrame(() => inputRef.current.focus());
+    return () => cancelAnimationFrame(frameId);
   }, [inputRef, replyTo]);
 
   function sendMessage() {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { appendOutbox } from '../../../store/chat/thread';
 import { spacing } from '../../../theme';
 import { MessageActionsSheet } from '../message/MessageActionsSheet';
 import { MessageRow } from '../message/MessageRow';
@@ -17,6 +18,8 @@ import { useOlderMessages } from './useOlderMessages';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
 const END_THRESHOLD = 0.3;
+/** A long jump mounts rows at several offsets, which would otherwise all stay mounted. */
+const RECYCLE_POOL_SIZE = 20;
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: END_THRESHOLD,
@@ -39,7 +42,7 @@ function isScrolledToEnd({ contentOffset, contentSize, layoutMeasurement }) {
 
 export function MessageList({ listRef, referralId, thread, outbox, jump }) {
   const messages = useMemo(
-    () => [...thread.messages, ...outbox],
+    () => appendOutbox(thread.messages, outbox),
     [thread.messages, outbox],
   );
   const [isLaidOut, setIsLaidOut] = useState(false);
@@ -85,6 +88,7 @@ export function MessageList({ listRef, referralId, thread, outbox, jump }) {
         data={messages}
         renderItem={renderMessage}
         keyExtractor={getMessageKey}
+        maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
         renderScrollComponent={ChatScrollView}
         ListHeaderComponent={<ThreadHeader olderLoad={olderLoad} />}
         onStartReached={olderLoad.fetchOlder}
