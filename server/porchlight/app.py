@@ -1,5 +1,6 @@
 """The ASGI application: `uvicorn --factory porchlight.app:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -98,4 +99,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.engine = create_engine(settings.database_url)
     app.state.session_factory = create_session_factory(app.state.engine)
+    # A full collection would otherwise pause every request to scan the imported modules.
+    gc.freeze()
     return app

@@ -1,8 +1,11 @@
 """The home health initial assessment deadline of 42 CFR 484.55(a)(1)."""
 
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from typing import Literal
 from zoneinfo import ZoneInfo
+
+from pydantic import ConfigDict
 
 from porchlight.referrals.enums import ReferralStatus, ServiceLine
 from porchlight.referrals.transitions import FINAL_STATUSES
@@ -17,6 +20,8 @@ DeadlineBasis = Literal["ordered_start", "received", "discharge"]
 class AssessmentDeadline(Schema):
     """`due_on` and `due_time` are local to `time_zone`; a null `due_time` is the end of the day."""
 
+    model_config = ConfigDict(frozen=True)
+
     due_at: datetime
     due_soon_at: datetime
     due_on: date
@@ -30,6 +35,8 @@ def has_assessment_deadline(*, service_line: ServiceLine, status: ReferralStatus
     return service_line == ServiceLine.HOME_HEALTH and status not in FINAL_STATUSES
 
 
+# Every member's inbox lists the same open referrals again and again.
+@lru_cache(maxsize=2048)
 def build_assessment_deadline(
     *,
     received_at: datetime,
