@@ -14,7 +14,7 @@ from porchlight.documents.conversion.pdf import inspect_pdf, write_merged_pdf
 from porchlight.documents.conversion.scan import write_scan_pdf
 from porchlight.documents.errors import UnsupportedMediaTypeError
 from porchlight.documents.media_types import MediaType, detect_media_type
-from porchlight.documents.storage import FileBatch
+from porchlight.documents.storage import FileBatch, translate_storage_errors
 
 # Converting one upload at a time bounds memory. The platform has a thread of its own, so that a
 # long fax or a large email does not delay the staff's uploads.
@@ -122,11 +122,13 @@ def _describe_file(
     is_password_protected: bool = False,
 ) -> StoredFile:
     """Write `thumbnail` and describe the file that is already at `storage_path`."""
+    with translate_storage_errors():
+        size_bytes = (batch.media_directory / storage_path).stat().st_size
     return StoredFile(
         storage_path=storage_path,
         thumbnail_path=batch.write_file([thumbnail]) if thumbnail else None,
         media_type=media_type,
-        size_bytes=(batch.media_directory / storage_path).stat().st_size,
+        size_bytes=size_bytes,
         page_count=page_count,
         is_password_protected=is_password_protected,
     )

@@ -1,13 +1,17 @@
 """Retries, interruptions and outages during an upload."""
 
 import asyncio
+from shutil import rmtree
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import select, update
 
 from porchlight.agencies.models import User
+from porchlight.documents import ingestion
+from porchlight.documents.conversion.pdf import inspect_pdf
 from porchlight.documents.models import Document
+from porchlight.documents.storage import FileBatch
 from tests.documents.files import build_pdf, list_stored_files
 
 
@@ -141,3 +145,29 @@ async def test_unwritable_media_directory_returns_503(upload_file, settings, fet
 
     assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
     assert await fetch_all(select(Document)) == []
+
+
+async def test_media_directory_lost_mid_upload_returns_503(upload_file, settings, monkeypatch):
+    create_file = FileBatch.create_file
+
+    def create_file_and_delete_directory(batch, write_content):
+        storage_path = create_file(batch, write_content)
+        rmtree(settings.media_directory)
+        return storage_path
+
+    monkeypatch.setattr(FileBatch, "create_file", create_file_and_delete_directory)
+
+    response = await upload_file()
+
+    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
+
+
+async def test_stored_pdf_that_cannot_be_reopened_is_not_refused_as_damaged(
+    upload_file, settings, monkeypatch
+):
+    missing_path = settings.media_directory / "missing"
+    monkeypatch.setattr(ingestion, "inspect_pdf", lambda _path: inspect_pdf(missing_path))
+
+    response = await upload_file()
+
+    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")

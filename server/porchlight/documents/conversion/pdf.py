@@ -17,7 +17,7 @@ import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_raw
 
 from porchlight.documents.conversion.images import THUMBNAIL_SIZE, create_thumbnail
-from porchlight.documents.errors import UnsupportedMediaTypeError
+from porchlight.documents.errors import StorageUnavailableError, UnsupportedMediaTypeError
 
 PDFIUM_LOCK = threading.Lock()
 
@@ -74,6 +74,8 @@ def inspect_pdf(path: Path) -> PdfInfo:
             error_code = pdfium_raw.FPDF_GetLastError()
             if error_code == pdfium_raw.FPDF_ERR_PASSWORD:
                 return PdfInfo(page_count=0, is_password_protected=True)
+            if error_code == pdfium_raw.FPDF_ERR_FILE:
+                raise StorageUnavailableError("File storage failed: the PDF cannot be reopened.")
             raise UnsupportedMediaTypeError(f"The PDF cannot be opened: pdfium {error_code=}.")
         with pdfium.PdfDocument(handle) as document:
             if len(document) == 0:
