@@ -7,6 +7,8 @@ from hypothesis import strategies as st
 
 from porchlight.realtime.connection import MAX_QUEUED_FRAMES
 from porchlight.realtime.parsing import MAX_FRAME_LENGTH
+from tests.routes.strategies import MALFORMED_VALUES
+from tests.support.sockets import build_send_frame
 
 # Unlike the default alphabet, this one includes lone surrogates.
 any_text = st.text(st.characters())
@@ -27,6 +29,12 @@ unknown_frames = st.fixed_dictionaries(
 )
 malformed_frames = (
     st.binary() | st.text() | (json_values | send_frames | unknown_frames).map(json.dumps)
+)
+auth_frames = st.fixed_dictionaries({"type": st.just("auth"), "token": json_values}).map(json.dumps)
+send_frame_changes = st.dictionaries(
+    st.sampled_from(["text", "replyToId", "mentions"]),
+    field_values | MALFORMED_VALUES | st.lists(st.uuids().map(str)),
+    max_size=1,
 )
 
 
@@ -59,6 +67,22 @@ async def test_malformed_frame_gets_an_error_and_leaves_the_socket_open(socket, 
 
     assert (await socket.receive())["code"] in ("validation_error", "not_found")
     assert await socket.receive() == {"type": "pong"}
+
+
+@given(frame=malformed_frames | auth_frames)
+async def test_malformed_first_frame_closes_with_4401(open_socket, frame):
+    socket = await open_socket()
+
+    await socket.websocket.send(frame)
+
+    assert await socket.wait_for_close_code() == 4401
+
+
+@given(changes=send_frame_changes)
+async def test_generated_message_is_stored_or_refused_with_a_cause(socket, referral, changes):
+    reply = await socket.request(build_send_frame(referral, **changes))
+
+    assert reply.get("code") in (None, "validation_error", "invalid_reply", "invalid_mention")
 
 
 @pytest.mark.parametrize(
