@@ -27,7 +27,8 @@ export function ReferralList({ search, emptyState }) {
   const [ids, onTouchChange] = useHeldWhileTouched(results.ids);
   const [menuReferral, setMenuReferral] = useState(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { ref: listRef, onScroll } = useNewestItemInView(ids[0]);
+  const listProps = useNewestItemInView(ids, getRowKey);
+  const listRef = listProps.ref;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -93,18 +94,15 @@ export function ReferralList({ search, emptyState }) {
         />
       )}
       <FlashList
-        ref={listRef}
+        {...listProps}
         testID="referral-list"
-        data={ids}
         renderItem={renderRow}
-        keyExtractor={getRowKey}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={renderFooter()}
         onEndReached={results.loadNextPage}
         onEndReachedThreshold={2}
         refreshing={isRefreshing}
         onRefresh={refreshList}
-        onScroll={onScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

@@ -39,7 +39,7 @@ export function NotificationList() {
   const [isRefreshing, setIsRefreshing] = useState(false);
   /** @type {['idle' | 'loading' | 'failed', Function]} */
   const [pagingStatus, setPagingStatus] = useState('idle');
-  const scrollProps = useNewestItemInView(items[0]?.id);
+  const listProps = useNewestItemInView(items, getCardKey);
   const hasNextPage = isOnline && nextCursor !== null;
 
   const openNotification = useCallback(
@@ -119,11 +119,9 @@ export function NotificationList() {
         />
       )}
       <FlashList
-        {...scrollProps}
+        {...listProps}
         testID="notification-list"
-        data={items}
         renderItem={renderCard}
-        keyExtractor={getCardKey}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={hasNextPage ? renderFooter() : null}
         onEndReached={loadNextPage}
