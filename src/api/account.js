@@ -10,7 +10,8 @@ export const requestCode = (client, email) =>
 export const verifyCode = (client, { email, code }) =>
   client.post('/auth/verify', { email, code }, { isAnonymous: true });
 
-export const reportActivity = client => client.post('/auth/activity');
+export const reportActivity = client =>
+  client.post('/auth/activity', undefined, { isActivityReport: true });
 
 /** Deletes `pushToken` first, because that request needs the session. */
 export async function signOut(client, pushToken) {

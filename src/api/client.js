@@ -16,6 +16,7 @@ export const REQUEST_TIMEOUT_MS = 20_000;
 /**
  * @typedef {object} RequestOptions
  * @property {boolean} [isBackground] The user did not ask for it, so it does not extend the session.
+ * @property {boolean} [isActivityReport] Reports an earlier touch, so it emits no `activity`.
  * @property {boolean} [isAnonymous] Sent without the token.
  * @property {AbortSignal} [signal]
  */
@@ -88,7 +89,8 @@ export function createApiClient({ baseUrl, adapter }) {
       if (response.status >= 300) {
         throw buildResponseError(response);
       }
-      if (!options.isBackground && !options.isAnonymous) {
+      const { isBackground, isAnonymous, isActivityReport } = options;
+      if (!isBackground && !isAnonymous && !isActivityReport) {
         emitter.emit('activity');
       }
       return response.data;

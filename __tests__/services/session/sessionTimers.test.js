@@ -129,3 +129,26 @@ test.each([
 
   expect(selectIsLocked(runtime.store.getState())).toBe(isLocked);
 });
+
+test('the delayed report of a touch does not extend the idle timer', async () => {
+  runtime.server.setResponse('POST /auth/activity', null);
+  touchScreen();
+  await jest.advanceTimersByTimeAsync(10_000);
+  touchScreen();
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  advanceMinutes(29);
+
+  expect(getStatus()).toBe('expired');
+});
+
+test('a session that starts in the background locks after 5 minutes there', () => {
+  stopTimers();
+  setAppState('background');
+  stopTimers = startSessionTimers(runtime);
+
+  shiftClock(5);
+  setAppState('active');
+
+  expect(selectIsLocked(runtime.store.getState())).toBe(true);
+});

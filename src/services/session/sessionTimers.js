@@ -26,7 +26,8 @@ const ACTIVITY_RESOLUTION_MS = 5_000;
 export function startSessionTimers({ store, client, userActivity }) {
   const clock = createSessionClock();
   const getSession = () => selectSession(store.getState());
-  let backgroundSince = null;
+  // A sign-in can complete while the app is in the background.
+  let backgroundSince = clock.getTime();
   let lastReportedAt = -Infinity;
   let hasUnreportedTouch = false;
 
@@ -82,7 +83,7 @@ export function startSessionTimers({ store, client, userActivity }) {
       backgroundSince = now;
     } else if (
       checkExpiry() &&
-      now - (backgroundSince ?? now) >= BACKGROUND_LOCK_TIMEOUT_MS
+      now - backgroundSince >= BACKGROUND_LOCK_TIMEOUT_MS
     ) {
       store.dispatch(lockTimedOut());
     }
