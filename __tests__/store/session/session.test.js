@@ -59,6 +59,16 @@ describe.each([
     });
   });
 
+  test('deletes the stored rows although the keychain fails', async () => {
+    jest
+      .spyOn(runtime.device.secureStorage, 'removeItem')
+      .mockRejectedValue(new Error('Keychain unavailable'));
+
+    await store.dispatch(endSession());
+
+    expect(await runtime.keyValueStore.getAllKeys()).toEqual([]);
+  });
+
   test('discards a response that is still in flight', async () => {
     const record = buildRecord();
     const resolveRecord = runtime.server.deferResponse(
@@ -96,6 +106,19 @@ test('expiry deletes the stored referrals', async () => {
   expect(await runtime.keyValueStore.getAllKeys()).not.toContainEqual(
     expect.stringMatching(/^records\/bucket/),
   );
+});
+
+test('a launch deletes the referrals that an interrupted expiry left', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const removeMany = jest
+    .spyOn(runtime.keyValueStore, 'removeMany')
+    .mockRejectedValue(new Error('I/O error'));
+  await store.dispatch(expireSession()).catch(() => {});
+  removeMany.mockRestore();
+
+  const relaunched = await relaunchRuntime(runtime);
+
+  expect(selectAllReferrals(relaunched.store.getState())).toEqual([]);
 });
 
 test.each([

@@ -116,8 +116,11 @@ export async function openEncryptedStorage({ keyValueStore, secureStorage }) {
       latestSlices.clear();
       return enqueueWrite(async () => {
         writtenRows.clear();
-        await secureStorage.removeItem(KEYCHAIN_ENTRY_NAME);
-        await keyValueStore.clear();
+        try {
+          await secureStorage.removeItem(KEYCHAIN_ENTRY_NAME);
+        } finally {
+          await keyValueStore.clear();
+        }
       });
     },
   };

@@ -1,14 +1,11 @@
 import * as accountApi from '../../api/account';
+import { sessionExpired } from '../accountActions';
 import { unlocked } from '../lockSlice';
-import {
-  endAccess,
-  expireSession,
-  TOKEN_ENTRY_NAME,
-  wipeAccount,
-} from './endSessionThunks';
+import { endAccess, TOKEN_ENTRY_NAME, wipeAccount } from './endSessionThunks';
 import { isSessionOver } from './sessionExpiry';
 import {
   selectIsBiometricSetupComplete,
+  selectIsSignedIn,
   selectSession,
   selectUser,
   signedIn,
@@ -17,7 +14,7 @@ import {
 /** Runs at launch, before anything renders. */
 export const restoreSession =
   () =>
-  async (dispatch, getState, { client, device }) => {
+  async (dispatch, getState, { client, device, flushStore }) => {
     const token = await device.secureStorage.getItem(TOKEN_ENTRY_NAME);
     // iOS keeps keychain entries after an uninstall, so a token alone proves nothing.
     if (!token || !selectUser(getState())) {
@@ -25,8 +22,13 @@ export const restoreSession =
       return;
     }
     client.setToken(token);
-    if (isSessionOver(selectSession(getState()), Date.now())) {
-      await dispatch(expireSession());
+    // An earlier expiry is repeated, because the app may have been killed before its cache was deleted.
+    if (
+      !selectIsSignedIn(getState()) ||
+      isSessionOver(selectSession(getState()), Date.now())
+    ) {
+      dispatch(sessionExpired());
+      await flushStore();
     }
   };
 
