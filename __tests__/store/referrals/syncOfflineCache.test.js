@@ -1,5 +1,6 @@
 import {
   recordsReceived,
+  referralsRemoved,
   selectAllRecords,
   selectRecord,
 } from '../../../src/store/referrals/recordsSlice';
@@ -63,6 +64,19 @@ test('keeps a referral that arrives while the snapshot loads', async () => {
   await sync;
 
   expect(selectRecord(store.getState(), record.referral.id)).toBeDefined();
+});
+
+test('does not restore a referral that was removed while the snapshot loaded', async () => {
+  const record = buildRecord();
+  const { store, server } = await createTestRuntime({ records: [record] });
+  const resolveSnapshot = server.deferResponse('GET /offline-snapshot');
+
+  const sync = store.dispatch(syncOfflineCache());
+  store.dispatch(referralsRemoved([record.referral.id]));
+  resolveSnapshot({ items: [record] });
+  await sync;
+
+  expect(selectRecord(store.getState(), record.referral.id)).toBeUndefined();
 });
 
 test('a removal in the middle of a sync leaves no record', async () => {

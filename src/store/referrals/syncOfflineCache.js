@@ -53,8 +53,14 @@ export const syncOfflineCache =
       }
     }
 
+    // A referral that left the store since the request began is no longer visible, yet in the snapshot.
+    const knownIds = new Set(knownReferrals.map(referral => referral.id));
+    const isStillVisible = ({ referral: { id } }) =>
+      !knownIds.has(id) || selectReferral(getState(), id) !== undefined;
+
     for (let index = 0; index < records.length; index += MERGE_BATCH_SIZE) {
-      dispatch(recordsReceived(records.slice(index, index + MERGE_BATCH_SIZE)));
+      const batch = records.slice(index, index + MERGE_BATCH_SIZE);
+      dispatch(recordsReceived(batch.filter(isStillVisible)));
       await yieldToEventLoop();
       if (!selectIsSignedIn(getState())) {
         return;
