@@ -16,7 +16,7 @@ export function useReferralSearch(search) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
 
-  // A refresh reloads as many pages as are shown, so that the list keeps its scroll position.
+  // A refresh reloads as many pages as are shown or loading, so that the list keeps its scroll position.
   const shownPagesRef = useRef(null);
   const { data, error, isLoading, reload } = useLoad(
     useCallback(
@@ -38,17 +38,23 @@ export function useReferralSearch(search) {
     if (!isOnline || !results?.nextCursor || currentExtension?.isLoading) {
       return;
     }
-    const updateExtension = fields =>
-      setExtension({ base: data, results, ...fields });
-    updateExtension({ isLoading: true });
+    const pendingExtension = { base: data, results, isLoading: true };
+    // A slow page must not replace the extension of a later search or refresh.
+    const completeExtension = fields =>
+      setExtension(latest =>
+        latest === pendingExtension
+          ? { base: data, results, ...fields }
+          : latest,
+      );
+    setExtension(pendingExtension);
+    shownPagesRef.current = { search, count: results.pageCount + 1 };
     try {
       const nextResults = await dispatch(
         fetchSearchPages({ search, previousResults: results }),
       );
-      shownPagesRef.current = { search, count: nextResults.pageCount };
-      updateExtension({ results: nextResults });
+      completeExtension({ results: nextResults });
     } catch (pageError) {
-      updateExtension({ error: pageError });
+      completeExtension({ error: pageError });
     }
   }
 
