@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -63,12 +63,25 @@ export function SwipeableRow({
 }) {
   const offset = useSharedValue(0);
   const hasSwipedRef = useRef(false);
+  const isTouchedRef = useRef(false);
   const canSwipeRight = Boolean(rightSwipeAction);
 
   function handleBegin() {
     hasSwipedRef.current = false;
+    isTouchedRef.current = true;
     onTouchChange(true);
   }
+
+  function handleFinalize() {
+    if (isTouchedRef.current) {
+      isTouchedRef.current = false;
+      onTouchChange(false);
+    }
+  }
+
+  // A gesture whose row unmounts under the finger never reports its end.
+  const handleUnmount = useEffectEvent(handleFinalize);
+  useEffect(() => () => handleUnmount(), []);
 
   function handleActivate() {
     hasSwipedRef.current = true;
@@ -106,7 +119,7 @@ export function SwipeableRow({
     },
     onFinalize: () => {
       offset.value = withTiming(0, { duration: RETURN_DURATION_MS });
-      scheduleOnRN(onTouchChange, false);
+      scheduleOnRN(handleFinalize);
     },
   });
   const contentStyle = useAnimatedStyle(() => ({
