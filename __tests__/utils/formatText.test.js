@@ -69,6 +69,9 @@ test.each([
 test.each([
   ['(555) 201-0134', 'tel:5552010134'],
   ['+1 555 201 0134 ext. 12', 'tel:+15552010134,12'],
+  ['(555) 201-0134 or 555-201-0199', 'tel:5552010134'],
+  ['Room 12, 555.201.0134 (2nd floor)', 'tel:5552010134'],
+  ['+52 555 201 0134', 'tel:+525552010134'],
 ])('formatPhoneUrl(%s) is %s', (phone, expected) => {
   expect(formatPhoneUrl(phone)).toBe(expected);
 });

@@ -1,5 +1,7 @@
 const EXTENSION_PATTERN = /\s*(?:extension|ext\.?|x|#)\s*(\d+)\s*$/i;
 const US_NUMBER_PATTERN = /^(?:\+?1)?(\d{3})(\d{3})(\d{4})$/;
+const EMBEDDED_US_NUMBER_PATTERN = /\b\d{3}\W{0,3}\d{3}\W{0,3}\d{4}\b/;
+const INTERNATIONAL_PATTERN = /^\+[^1]/;
 
 function parsePhone(phone) {
   return {
@@ -21,8 +23,17 @@ export function formatPhone(phone) {
   return extension ? `${formattedNumber} ext. ${extension}` : formattedNumber;
 }
 
-/** A `tel:` URL. The comma makes the dialer pause before the extension. */
+/**
+ * A `tel:` URL. The comma makes the dialer pause before the extension. Text with other digits, such as
+ * a second number or a room, gives its first US number.
+ */
 export function formatPhoneUrl(phone) {
   const { number, extension } = parsePhone(phone);
+  const isSingleNumber =
+    US_NUMBER_PATTERN.test(number) || INTERNATIONAL_PATTERN.test(number);
+  const [firstNumber] = phone.match(EMBEDDED_US_NUMBER_PATTERN) ?? [];
+  if (!isSingleNumber && firstNumber) {
+    return `tel:${parsePhone(firstNumber).number}`;
+  }
   return extension ? `tel:${number},${extension}` : `tel:${number}`;
 }
