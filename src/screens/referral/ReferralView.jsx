@@ -23,11 +23,7 @@ export function ReferralView({ record, recordLoad }) {
   const openChat = () => selectTab('chat');
 
   function selectTab(key) {
-    navigation.setParams({
-      tab: key,
-      messageId: undefined,
-      messageSequence: undefined,
-    });
+    navigation.setParams({ tab: key, messageId: undefined });
   }
 
   return (
