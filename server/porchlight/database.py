@@ -16,6 +16,7 @@ from sqlalchemy.ext.asyncio import (
     async_sessionmaker,
     create_async_engine,
 )
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from porchlight.errors import ApiError
 
@@ -42,13 +43,20 @@ async def connect_database(
     database_url: str, query_timeout_seconds: float | None = QUERY_TIMEOUT_SECONDS
 ) -> asyncpg.Connection:
     """Open one connection outside the pool. Raises DatabaseUnavailableError."""
+    server_settings = {
+        # JIT compilation takes longer than any query here.
+        "jit": "off",
+        # Instants in JSON use the time zone.
+        "timezone": "UTC",
+        # Ends a query whose connection abort_timed_out_connection has closed.
+        "statement_timeout": f"{query_timeout_seconds or 0}s",
+    }
     try:
         return await asyncpg.connect(
             database_url,
             timeout=CONNECT_TIMEOUT_SECONDS,
             command_timeout=query_timeout_seconds,
-            # JIT compilation takes longer than any query here. Instants in JSON use the time zone.
-            server_settings={"jit": "off", "timezone": "UTC"},
+            server_settings=server_settings,
         )
     except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
         raise DatabaseUnavailableError from error
@@ -64,6 +72,14 @@ def translate_outage(context: ExceptionContext) -> None:
         raise DatabaseUnavailableError from error
 
 
+def abort_timed_out_connection(
+    _connection: object, entry: ConnectionPoolEntry, error: BaseException | None
+) -> None:
+    """Skip asyncpg's graceful close, which waits without a timeout for the server to answer."""
+    if isinstance(error, TimeoutError) and entry.driver_connection:
+        entry.driver_connection.terminate()
+
+
 def create_engine(
     database_url: str, *, query_timeout_seconds: float | None = QUERY_TIMEOUT_SECONDS
 ) -> AsyncEngine:
@@ -76,6 +92,7 @@ def create_engine(
         hide_parameters=True,
     )
     event.listen(engine.sync_engine, "handle_error", translate_outage)
+    event.listen(engine.sync_engine, "invalidate", abort_timed_out_connection)
     return engine
 
 

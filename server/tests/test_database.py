@@ -2,7 +2,7 @@ import asyncio
 import socket
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from porchlight import database
 from porchlight.agencies.models import Agency
@@ -15,6 +15,18 @@ from porchlight.database import (
 from porchlight.errors import NotFoundError
 from porchlight.realtime.events import MemberRemoved, publish_event
 
+HANG_TIMEOUT_SECONDS = 10
+# Waits for advisory lock 1 and ignores cancellation, as a server that has stopped responding does.
+UNCANCELLABLE_STATEMENT = text("""
+DO $$ BEGIN LOOP
+    BEGIN
+        PERFORM pg_advisory_xact_lock(1);
+        RETURN;
+    EXCEPTION WHEN query_canceled THEN NULL;
+    END;
+END LOOP; END $$
+""")
+
 
 @pytest.fixture
 async def single_connection_factory(database_url, monkeypatch):
@@ -22,6 +34,18 @@ async def single_connection_factory(database_url, monkeypatch):
     monkeypatch.setattr(database, "POOL_TIMEOUT_SECONDS", 0.05)
     engine = create_engine(database_url)
     yield create_session_factory(engine)
+    await engine.dispose()
+
+
+@pytest.fixture
+async def run_with_short_timeout(database_url):
+    engine = create_engine(database_url, query_timeout_seconds=1)
+
+    async def run(statement):
+        async with open_transaction(create_session_factory(engine)) as db:
+            await asyncio.wait_for(db.execute(statement), HANG_TIMEOUT_SECONDS)
+
+    yield run
     await engine.dispose()
 
 
@@ -62,6 +86,20 @@ async def test_exhausted_pool_is_an_outage(single_connection_factory):
 
         with pytest.raises(DatabaseUnavailableError):
             await run_query(single_connection_factory, 1)
+
+
+async def test_unresponsive_database_is_an_outage(run_with_short_timeout, db):
+    await db.execute(select(func.pg_advisory_xact_lock(1)))
+
+    with pytest.raises(DatabaseUnavailableError):
+        await run_with_short_timeout(UNCANCELLABLE_STATEMENT)
+
+
+async def test_timed_out_query_releases_its_locks(run_with_short_timeout, db):
+    with pytest.raises(DatabaseUnavailableError):
+        await run_with_short_timeout(select(func.pg_advisory_xact_lock(2), func.pg_sleep(60)))
+
+    assert await db.scalar(select(True).select_from(func.pg_advisory_xact_lock(2)))
 
 
 async def test_cancellation_is_not_an_outage(single_connection_factory):
