@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import Pdf from 'react-native-pdf';
 import { PdfView } from '../../src/device/PdfView';
@@ -47,4 +47,25 @@ test('goes to a page', () => {
   ref.current.goToPage(12);
 
   expect(setPage).toHaveBeenCalledWith(12);
+});
+
+describe('after a page turn', () => {
+  const buildView = zoom => (
+    <PdfView fileName="a.dat" zoom={zoom} onPageChange={jest.fn()} />
+  );
+
+  beforeEach(() => {
+    render(buildView(1));
+    act(() => getPdfProps().onPageChanged(12));
+  });
+
+  test('keeps `page`, because changing it reloads the file', () => {
+    expect(getPdfProps().page).toBe(1);
+  });
+
+  test('a zoom stays on the visible page', () => {
+    screen.rerender(buildView(2));
+
+    expect(getPdfProps()).toMatchObject({ page: 12, scale: 2 });
+  });
 });

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { getFilePath } from './fileDirectory';
@@ -24,10 +24,22 @@ export function PdfView({
   style,
 }) {
   const pdfRef = useRef(null);
+  // Both platforms reload the file when a native prop changes, and iOS then returns to `page`.
+  // So `page` is set to the visible page when `zoom` changes, and at no other time.
+  const [visiblePage, setVisiblePage] = useState(1);
+  const [viewport, setViewport] = useState({ zoom, page: 1 });
+  if (zoom !== viewport.zoom) {
+    setViewport({ zoom, page: visiblePage });
+  }
 
   useImperativeHandle(ref, () => ({
     goToPage: pageNumber => pdfRef.current.setPage(pageNumber),
   }));
+
+  function handlePageChange(pageNumber) {
+    setVisiblePage(pageNumber);
+    onPageChange(pageNumber);
+  }
 
   return (
     <View style={style}>
@@ -40,11 +52,12 @@ export function PdfView({
         trustAllCerts={false}
         horizontal
         enablePaging
-        scale={zoom}
+        page={viewport.page}
+        scale={viewport.zoom}
         maxScale={MAX_ZOOM}
         renderActivityIndicator={() => null}
         onLoadComplete={pageCount => onLoad({ pageCount })}
-        onPageChanged={pageNumber => onPageChange(pageNumber)}
+        onPageChanged={handlePageChange}
         onError={error => onError({ kind: getErrorKind(error) })}
         style={styles.pdf}
       />
