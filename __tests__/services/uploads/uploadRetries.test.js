@@ -2,6 +2,7 @@ import {
   PROCESSING_TIMEOUT_MS,
   STALL_TIMEOUT_MS,
 } from '../../../src/api/sendTransfer';
+import { appStateChanged } from '../../../src/store/appStatusSlice';
 import { uploadRetried } from '../../../src/store/uploads/uploadQueueSlice';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { buildJsonResponse } from '../../support/documents';
@@ -76,6 +77,16 @@ describe('backoff', () => {
     expect(queue.requests).toHaveLength(2);
   });
 
+  test('returning to the app skips the remaining delay', async () => {
+    await queue.dropConnection();
+    runtime.store.dispatch(appStateChanged('background'));
+
+    runtime.store.dispatch(appStateChanged('active'));
+    await settle();
+
+    expect(queue.requests).toHaveLength(2);
+  });
+
   test('a request that fails while offline consumes no attempt', async () => {
     await queue.setOnline(false);
 
@@ -90,6 +101,39 @@ describe('backoff', () => {
     await queue.add({ name: 'Second' });
 
     expect(queue.requests[1].fields.name).toBe('Second');
+  });
+});
+
+describe('a request in flight at reconnect', () => {
+  beforeEach(() => queue.setOnline(false));
+
+  test('is sent again at once if it made no progress', async () => {
+    await queue.setOnline(true);
+
+    expect(queue.requests).toHaveLength(2);
+  });
+
+  test('consumes no attempt when it is sent again', async () => {
+    await queue.setOnline(true);
+
+    expect(getUpload().attemptCount).toBe(0);
+  });
+
+  test('continues if it made progress', async () => {
+    queue.requests[0].onProgress({ loadedBytes: 1, totalBytes: 1000 });
+
+    await queue.setOnline(true);
+
+    expect(queue.requests[0].signal.aborted).toBe(false);
+  });
+
+  test('is not restarted twice in a row', async () => {
+    await queue.setOnline(true);
+
+    await queue.setOnline(false);
+    await queue.setOnline(true);
+
+    expect(queue.requests[1].signal.aborted).toBe(false);
   });
 });
 

@@ -1,6 +1,10 @@
-import { selectIsOnline } from '../../store/appStatusSlice';
+import {
+  selectIsInBackground,
+  selectIsOnline,
+} from '../../store/appStatusSlice';
 import { observeStore } from '../../store/observeStore';
 import { sendUpload } from '../../store/uploads/sendUpload';
+import { uploadProgressed } from '../../store/uploads/uploadActivitySlice';
 import { retryDelaysCleared } from '../../store/uploads/uploadQueueSlice';
 import {
   selectConfirmedUpload,
@@ -16,8 +20,9 @@ import { combineCleanups } from '../../utils/combineCleanups';
  * flight: on a slow link, the upload itself can make the health check time out.
  */
 export function startUploadQueue({ store }) {
-  /** @type {{clientId: string, controller: AbortController} | null} */
+  /** @type {{clientId: string, controller: AbortController, isRestartDue: boolean} | null} */
   let activeAttempt = null;
+  let restartedClientId = null;
   let retryTimeoutId;
   let isStopped = false;
 
@@ -30,8 +35,22 @@ export function startUploadQueue({ store }) {
 
   async function runAttempt(upload) {
     const controller = new AbortController();
-    activeAttempt = { clientId: upload.clientId, controller };
-    const outcome = await store.dispatch(sendUpload(upload, controller.signal));
+    const attempt = {
+      clientId: upload.clientId,
+      controller,
+      isRestartDue: false,
+    };
+    activeAttempt = attempt;
+    const outcome = await store.dispatch(
+      sendUpload(upload, {
+        signal: controller.signal,
+        onProgress(progress) {
+          attempt.isRestartDue = false;
+          store.dispatch(uploadProgressed(progress));
+        },
+      }),
+    );
+    restartedClientId = outcome === 'aborted' ? upload.clientId : null;
     if (outcome === 'confirmed') {
       completeUpload(upload);
     }
@@ -64,6 +83,21 @@ export function startUploadQueue({ store }) {
     processQueue();
   }
 
+  /**
+   * A request that made no progress while offline has probably lost its connection, so it is sent
+   * again. Never twice in a row: a slow link could otherwise restart an upload without end.
+   */
+  function handleOnlineChange(isOnline) {
+    if (isOnline) {
+      if (activeAttempt?.isRestartDue) {
+        activeAttempt.controller.abort();
+      }
+      resumeQueue();
+    } else if (activeAttempt) {
+      activeAttempt.isRestartDue = activeAttempt.clientId !== restartedClientId;
+    }
+  }
+
   function handleQueueChange() {
     const state = store.getState();
     if (activeAttempt && !selectUpload(state, activeAttempt.clientId)) {
@@ -75,8 +109,9 @@ export function startUploadQueue({ store }) {
   const stopObserving = combineCleanups([
     observeStore(store, selectUploads, handleQueueChange),
     observeStore(store, selectConfirmedUpload, completeUpload),
-    observeStore(store, selectIsOnline, isOnline => {
-      if (isOnline) {
+    observeStore(store, selectIsOnline, handleOnlineChange),
+    observeStore(store, selectIsInBackground, isInBackground => {
+      if (!isInBackground) {
         resumeQueue();
       }
     }),

@@ -4,7 +4,7 @@ import { selectIsOnline } from '../appStatusSlice';
 import { storeDocument } from '../documents/documentThunks';
 import { refreshRecord } from '../referrals/referralThunks';
 import { getPermanentFailureCode } from './retryPolicy';
-import { activeUploadChanged, uploadProgressed } from './uploadActivitySlice';
+import { activeUploadChanged } from './uploadActivitySlice';
 import { UploadError } from './UploadError';
 import { uploadAttemptFailed, uploadRefused } from './uploadQueueSlice';
 import { getFileNames } from './uploadSelectors';
@@ -33,7 +33,7 @@ const recordFailure = (clientId, error) => (dispatch, getState) => {
  * @returns {(dispatch: Function) => Promise<'confirmed' | 'failed' | 'aborted' | 'sessionEnded'>}
  */
 export const sendUpload =
-  (upload, signal) =>
+  (upload, { signal, onProgress }) =>
   async (dispatch, _getState, { client, device }) => {
     dispatch(activeUploadChanged(upload.clientId));
     try {
@@ -44,7 +44,7 @@ export const sendUpload =
         {
           signal,
           isBackground: true,
-          onProgress: progress => dispatch(uploadProgressed(progress)),
+          onProgress,
         },
       );
       // Once the record is newer than the upload, an older response cannot drop the document from it.
