@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const ToastContext = createContext(null);
 
-/** Return the stable functions `showToast({message, title, severity, action})` and `hideToast()`. */
+/** Returns `{showToast}`, a stable function that takes `{message, title, severity}`. */
 export function useToast() {
   return useContext(ToastContext);
 }

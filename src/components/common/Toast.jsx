@@ -9,19 +9,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, spacing, tones } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { InlineAction } from './InlineAction';
 import { SEVERITIES } from './severities';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 120;
 
-export function Toast({
-  title,
-  message,
-  severity = 'info',
-  action,
-  onDismiss,
-}) {
+export function Toast({ title, message, severity = 'info', onDismiss }) {
   const insets = useSafeAreaInsets();
   const { icon, tone } = SEVERITIES[severity];
   const { foreground, background } = tones[tone];
@@ -33,11 +26,6 @@ export function Toast({
   useEffect(() => {
     offset.value = withTiming(0, { duration: 220 });
   }, [offset]);
-
-  function handleActionPress() {
-    onDismiss();
-    action.onPress();
-  }
 
   return (
     <Animated.View
@@ -60,13 +48,6 @@ export function Toast({
           <Text variant={title ? 'caption' : 'bodyStrong'}>{message}</Text>
         ) : null}
       </View>
-      {action && (
-        <InlineAction
-          label={action.label}
-          color={foreground}
-          onPress={handleActionPress}
-        />
-      )}
       <IconButton
         icon="close"
         label="Dismiss"

@@ -4,16 +4,12 @@ import { ToastContext } from '../../contexts/ToastContext';
 import { Toast } from './Toast';
 
 export const TOAST_DURATION_MS = 3200;
-export const ACTION_TOAST_DURATION_MS = 6000;
 
 /** Shows one toast at a time above `children`; a new toast replaces the current one. */
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
   const controls = useMemo(
-    () => ({
-      showToast: options => setToast({ ...options }),
-      hideToast: () => setToast(null),
-    }),
+    () => ({ showToast: options => setToast({ ...options }) }),
     [],
   );
 
@@ -24,18 +20,15 @@ export function ToastProvider({ children }) {
     AccessibilityInfo.announceForAccessibility(
       [toast.title, toast.message].filter(Boolean).join('. '),
     );
-    const timeoutId = setTimeout(
-      controls.hideToast,
-      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
-    );
+    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [toast, controls]);
+  }, [toast]);
 
   return (
     <ToastContext value={controls}>
       <View style={styles.container}>
         {children}
-        {toast && <Toast {...toast} onDismiss={controls.hideToast} />}
+        {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
       </View>
     </ToastContext>
   );
