@@ -6,7 +6,10 @@ import {
 } from '@testing-library/react-native';
 
 import { SavedViewsScreen } from '../../../src/screens/search/SavedViewsScreen';
-import { selectSavedViews } from '../../../src/store/search/savedViewsSlice';
+import {
+  selectSavedViews,
+  viewsReceived,
+} from '../../../src/store/search/savedViewsSlice';
 import { EMPTY_SEARCH } from '../../../src/utils/search/filters';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { buildId, buildPage } from '../../support/factories';
@@ -74,4 +77,26 @@ test('Cancel keeps a view that was about to be deleted', async () => {
   await pressButton('Cancel');
 
   expect(getViews()).toHaveLength(2);
+});
+
+test('dismissing a typed name asks before discarding it', async () => {
+  await pressButton('Options for Second');
+  await pressButton('Rename');
+  await userEvent.type(screen.getByLabelText('View name'), ' shift');
+
+  fireEvent(screen.getByLabelText('Rename view'), 'accessibilityEscape');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('View name')).toHaveDisplayValue('Second shift');
+});
+
+test.each([
+  [{ assigneeId: buildId() }, 'Former teammate'],
+  [{ branchIds: [buildId()] }, 'Former branch'],
+])('a view with the stale filter %j reads "%s"', async (filters, summary) => {
+  await act(async () =>
+    runtime.store.dispatch(viewsReceived([{ ...FIRST, filters }])),
+  );
+
+  expect(screen.getByText(summary)).toBeOnTheScreen();
 });

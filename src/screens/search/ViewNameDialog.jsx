@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button, Dialog, Field } from '../../components/common';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { MAX_VIEW_NAME_LENGTH } from '../../store/search/savedViewsSlice';
 
 export function ViewNameDialog({
@@ -12,6 +13,11 @@ export function ViewNameDialog({
 }) {
   const [text, setText] = useState(initialName);
   const name = text.trim();
+  const confirmClose = useConfirmDiscard({
+    hasTypedText: !['', initialName].includes(name),
+    title: 'Discard this name?',
+    onDiscard: onClose,
+  });
 
   function saveName() {
     if (name !== '' && !isPending) {
@@ -20,7 +26,12 @@ export function ViewNameDialog({
   }
 
   return (
-    <Dialog visible title={title} icon="bookmark-outline" onClose={onClose}>
+    <Dialog
+      visible
+      title={title}
+      icon="bookmark-outline"
+      onClose={confirmClose}
+    >
       <Field
         autoFocus
         label="View name"
