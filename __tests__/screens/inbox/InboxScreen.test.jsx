@@ -150,3 +150,13 @@ test('the Mine chip searches for the user', async () => {
     assigneeId: USER.id,
   });
 });
+
+test('pulling the list down searches again', async () => {
+  const { server } = await renderInbox();
+
+  await act(async () =>
+    fireEvent(screen.getByTestId('referral-list'), 'refresh'),
+  );
+
+  expect(server.getRequests(SEARCH_ROUTE)).toHaveLength(2);
+});

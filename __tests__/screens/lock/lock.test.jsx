@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createTestDevice } from '../../../dev/device/createTestDevice';
 import { appStateChanged } from '../../../src/store/appStatusSlice';
@@ -78,6 +79,19 @@ test('the lock hides an open dialog from screen readers', async () => {
   await dispatchAction(runtime, lockedManually());
 
   expect(screen.queryByText('Still there?')).toBeNull();
+});
+
+test('the back button leaves the app instead of acting behind the lock', async () => {
+  const runtime = await renderUnlockedApp();
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  await dispatchAction(runtime, lockedManually());
+
+  // Android calls the listener that was added last.
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+  handleBackPress();
+
+  expect(exitApp).toHaveBeenCalledTimes(1);
 });
 
 test('unlocking returns to the screen that was open', async () => {
