@@ -51,7 +51,13 @@ export async function createChatRuntime({
   unreadCount = 0,
   ...options
 } = {}) {
-  const record = buildRecord({ referral: { id: REFERRAL_ID, unreadCount } });
+  const record = buildRecord({
+    referral: {
+      id: REFERRAL_ID,
+      lastMessageSequence: serverMessages.length,
+      unreadCount,
+    },
+  });
   const runtime = await createTestRuntime({ records: [record], ...options });
   runtime.server.setResponse(LIST_ROUTE, ({ params }) =>
     buildMessagePage(serverMessages, params),

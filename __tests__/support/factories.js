@@ -93,6 +93,7 @@ export const buildReferral = overrides => ({
   receivedOn: '2026-03-02',
   updatedAt: '2026-03-02T15:00:00Z',
   openFlagCount: 0,
+  lastMessageSequence: 0,
   unreadCount: 0,
   responseTimer: null,
   assessmentDeadline: null,

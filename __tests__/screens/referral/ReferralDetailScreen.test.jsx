@@ -115,7 +115,9 @@ test('disables Change status offline, with the reason', async () => {
 });
 
 test('opens Chat from the header, which counts unread messages', async () => {
-  await openRecord(buildRecord({ referral: { unreadCount: 2 } }));
+  await openRecord(
+    buildRecord({ referral: { lastMessageSequence: 2, unreadCount: 2 } }),
+  );
 
   await userEvent.press(
     screen.getByRole('button', { name: 'Open chat, 2 unread' }),

@@ -62,6 +62,7 @@ SELECT_SUMMARIES: Select[*tuple[Any, ...]] = select(
     Referral.received_on,
     Referral.updated_at,
     Referral.open_flag_count,
+    Referral.last_message_sequence,
     (Referral.last_message_sequence - func.coalesce(LAST_READ_SEQUENCE, 0)).label("unread_count"),
     Branch.time_zone,
     Branch.response_target_minutes,

@@ -89,6 +89,7 @@ class ReferralSummary(Schema):
     received_on: date
     updated_at: datetime
     open_flag_count: int
+    last_message_sequence: int
     unread_count: int
     response_timer: ResponseTimer | None
     assessment_deadline: AssessmentDeadline | None

@@ -69,6 +69,12 @@ async def test_unread_count_follows_the_read_position_of_the_user(
     assert (await get_json(f"/referrals/{referral.id}"))["unreadCount"] == 2
 
 
+async def test_referral_has_the_sequence_of_its_last_message(create_referral, get_json):
+    referral = await create_referral(last_message_sequence=5)
+
+    assert (await get_json(f"/referrals/{referral.id}"))["lastMessageSequence"] == 5
+
+
 async def test_time_zone_change_moves_the_arrival_date(put_referral, platform_client, get_json):
     referral = await put_referral(receivedAt="2026-06-01T03:30:00Z")
 

@@ -19,7 +19,8 @@ function isThreadStale(state, referralId) {
   return (
     !isThreadLoaded(thread) ||
     hasGap(thread) ||
-    selectReferral(state, referralId)?.unreadCount > 0
+    selectReferral(state, referralId)?.lastMessageSequence >
+      thread.syncedSequence
   );
 }
 
@@ -59,7 +60,7 @@ export function startThreadSync({ store, socket }) {
         syncThread(referralId);
       }
     }),
-    // A completed sync has refreshed the unread counts.
+    // A completed sync has refreshed each referral's `lastMessageSequence`.
     observeStore(store, selectLastSyncedAt, syncStaleThreads),
   ]);
 }

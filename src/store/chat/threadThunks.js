@@ -1,14 +1,11 @@
 import { listMessages, markMessagesRead } from '../../api/messages';
 import { selectRecentReferralIds } from '../referrals/recentReferralsSlice';
-import { selectReferral, unreadCountChanged } from '../referrals/recordsSlice';
-import { refreshRecord } from '../referrals/referralThunks';
-import { selectUserId } from '../session/sessionSlice';
 import {
-  getLastSequence,
-  hasGap,
-  hasOlderMessages,
-  isThreadLoaded,
-} from './thread';
+  chatPositionReceived,
+  selectReferral,
+} from '../referrals/recordsSlice';
+import { selectUserId } from '../session/sessionSlice';
+import { hasGap, hasOlderMessages, isThreadLoaded } from './thread';
 import {
   liveMessagesReceived,
   pageReceived,
@@ -77,35 +74,39 @@ export const fetchThroughMessage =
 
 /** Applies a `message.new` event to the thread, the outbox and the referral's unread count. */
 export const receiveLiveMessage = message => (dispatch, getState) => {
-  const { referralId } = message;
-  const state = getState();
-  const unreadCount = selectReferral(state, referralId)?.unreadCount ?? 0;
-  if (selectRecentReferralIds(state).includes(referralId)) {
+  const { referralId, sequence } = message;
+  const isOwn = message.authorId === selectUserId(getState());
+  if (selectRecentReferralIds(getState()).includes(referralId)) {
     dispatch(liveMessagesReceived({ referralId, messages: [message] }));
   }
-  if (message.authorId !== selectUserId(state)) {
-    dispatch(unreadCountChanged({ referralId, unreadCount: unreadCount + 1 }));
-    return;
+  if (isOwn) {
+    dispatch(messageAcknowledged(message));
   }
-  dispatch(messageAcknowledged(message));
-  // Sending moves the author's read position, but a repeated acknowledgement does not.
-  if (unreadCount > 0) {
-    dispatch(refreshRecord(referralId));
-  }
+  dispatch(
+    chatPositionReceived({
+      referralId,
+      lastMessageSequence: sequence,
+      // Sending moves the author's read position to the message.
+      lastReadSequence: isOwn ? sequence : 0,
+    }),
+  );
 };
 
 export const markThreadRead =
   (referralId, sequence) =>
-  async (dispatch, getState, { client }) => {
-    const position = await markMessagesRead(client, referralId, sequence, {
-      isBackground: true,
-    });
-    // A live message can overtake the response.
-    const { messages } = selectThread(getState(), referralId);
-    const unreadCount = Math.max(
-      position.unreadCount,
-      getLastSequence(messages) - position.lastReadSequence,
+  async (dispatch, _getState, { client }) => {
+    const { lastReadSequence, unreadCount, unreadNotificationCount } =
+      await markMessagesRead(client, referralId, sequence, {
+        isBackground: true,
+      });
+    dispatch(
+      chatPositionReceived({
+        referralId,
+        lastMessageSequence: lastReadSequence + unreadCount,
+        lastReadSequence,
+      }),
     );
-    dispatch(unreadCountChanged({ referralId, unreadCount }));
-    dispatch(threadRead({ ...position, referralId, unreadCount }));
+    dispatch(
+      threadRead({ referralId, lastReadSequence, unreadNotificationCount }),
+    );
   };

@@ -29,6 +29,6 @@ export const { selectThread } = threadsSlice.selectors;
 
 /**
  * The server marked a thread read, with its reply and mention notifications. The payload is
- * `{referralId, lastReadSequence, unreadCount, unreadNotificationCount}`.
+ * `{referralId, lastReadSequence, unreadNotificationCount}`.
  */
 export const threadRead = createAction('threads/threadRead');

@@ -1,6 +1,8 @@
 import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 
+import { advanceChatPosition, getChatPosition } from './chatPosition';
+
 /**
  * @typedef {import('../../api/schema').components['schemas']} Schemas
  *
@@ -38,9 +40,13 @@ function mergeRecord(state, changes) {
     return;
   }
 
-  const referral = isStale
-    ? { ...changes.referral, ...stored.referral }
-    : { ...stored?.referral, ...changes.referral };
+  const [older, newer] = isStale
+    ? [changes.referral, stored.referral]
+    : [stored?.referral, changes.referral];
+  const referral = advanceChatPosition(
+    { ...older, ...newer },
+    getChatPosition(older),
+  );
   const record = { ...stored, ...changes, referral };
   for (const property of Object.keys(stored ?? {})) {
     if (isEqual(record[property], stored[property])) {
@@ -71,10 +77,10 @@ const recordsSlice = createSlice({
     recordUpdated(state, { payload: { referralId, changes } }) {
       Object.assign(findRecord(state, referralId) ?? {}, changes);
     },
-    unreadCountChanged(state, { payload: { referralId, unreadCount } }) {
+    chatPositionReceived(state, { payload: { referralId, ...position } }) {
       const record = findRecord(state, referralId);
       if (record) {
-        record.referral.unreadCount = unreadCount;
+        record.referral = advanceChatPosition(record.referral, position);
       }
     },
     /** No longer among the newest referrals: kept in memory for open screens, but not on disk. */
@@ -97,7 +103,7 @@ export const {
   referralsReceived,
   recordsReceived,
   recordUpdated,
-  unreadCountChanged,
+  chatPositionReceived,
   referralsUncached,
   referralsRemoved,
 } = recordsSlice.actions;

@@ -19,7 +19,7 @@ export function useMarkRead(referralId, sequence, isAtEnd) {
   const markedSequenceRef = useRef(0);
   const canMark = isOnScreen && isAtEnd && isOnline && sequence > 0;
 
-  // A record that was fetched before the mark restores the old count, so `hasUnread` repeats it.
+  // If the request fails, `hasUnread` stays true and the next sync repeats it.
   useEffect(() => {
     if (canMark && (hasUnread || sequence > markedSequenceRef.current)) {
       markedSequenceRef.current = sequence;
