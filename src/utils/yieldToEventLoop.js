@@ -1,21 +1,23 @@
-import { AppState } from 'react-native';
+const pendingResolvers = new Set();
+let isYieldEnabled = true;
 
-/**
- * Lets touches and rendering run between two parts of a long computation. Android runs no timer in
- * the background, so there it does not wait, and leaving the app ends a wait that has begun.
- */
-export function yieldToEventLoop() {
-  if (AppState.currentState === 'background') {
-    return Promise.resolve();
+/** Lets touches and rendering run between two parts of a long computation. */
+export async function yieldToEventLoop() {
+  if (isYieldEnabled) {
+    await new Promise(resolve => {
+      pendingResolvers.add(resolve);
+      setTimeout(() => {
+        pendingResolvers.delete(resolve);
+        resolve();
+      }, 0);
+    });
   }
-  return new Promise(resolve => {
-    const timerId = setTimeout(endWait, 0);
-    const subscription = AppState.addEventListener('change', endWait);
+}
 
-    function endWait() {
-      clearTimeout(timerId);
-      subscription.remove();
-      resolve();
-    }
-  });
+/** For times when timers do not run. Disabling also ends the yields that are waiting for one. */
+export function setYieldEnabled(isEnabled) {
+  isYieldEnabled = isEnabled;
+  if (!isEnabled) {
+    pendingResolvers.forEach(resolve => resolve());
+  }
 }
