@@ -1,7 +1,8 @@
 """Reads a multipart upload into anonymous temporary files, which no failure can leave behind."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+import asyncio
+from collections.abc import AsyncGenerator, AsyncIterator
+from contextlib import aclosing, asynccontextmanager
 from dataclasses import dataclass
 from typing import Any, BinaryIO
 
@@ -23,6 +24,9 @@ MULTIPART_CONTENT_TYPE = "multipart/form-data"
 MULTIPART_OVERHEAD_BYTES = 256 * 1024
 MAX_FIELD_COUNT = 20
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
+
+# Uploads take turns, so that another request waits for one chunk, not for one of each upload.
+CHUNK_LOCK = asyncio.Lock()
 
 
 @dataclass(frozen=True)
@@ -48,6 +52,13 @@ class UploadParser(MultiPartParser):
         self.is_complete = True
 
 
+async def stream_chunks(request: Request) -> AsyncGenerator[bytes]:
+    """Hold CHUNK_LOCK while the caller processes a chunk, but not while waiting for the client."""
+    async for chunk in request.stream():
+        async with CHUNK_LOCK:
+            yield chunk
+
+
 @asynccontextmanager
 async def read_upload(
     request: Request, fields_class: type[DocumentFields]
@@ -56,10 +67,11 @@ async def read_upload(
     if not request.headers.get("content-type", "").lower().startswith(MULTIPART_CONTENT_TYPE):
         raise InvalidFieldsError(f"body: expected {MULTIPART_CONTENT_TYPE}", fields=["body"])
     set_body_limit(request, MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES)
-    parser = UploadParser(request.headers, request.stream(), max_fields=MAX_FIELD_COUNT)
     try:
-        with translate_storage_errors():
-            form = await parser.parse()
+        async with aclosing(stream_chunks(request)) as chunks:
+            parser = UploadParser(request.headers, chunks, max_fields=MAX_FIELD_COUNT)
+            with translate_storage_errors():
+                form = await parser.parse()
     except MultiPartException as error:
         raise InvalidFieldsError(f"body: {error.message}", fields=["body"]) from error
     try:
