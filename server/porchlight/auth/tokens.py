@@ -1,5 +1,6 @@
 """Session tokens. A token names a user and a session; the session's row decides expiry."""
 
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -18,10 +19,16 @@ def encode_token(settings: Settings, session: UserSession) -> str:
 
 def decode_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
     """Return the user ID and session ID in `token`. Raises SessionExpiredError if it is forged."""
+    return verify_signature(token, settings.secret_key.get_secret_value())
+
+
+# The result depends on the arguments alone. The user and the session are read on every request.
+@lru_cache(maxsize=4096)
+def verify_signature(token: str, secret_key: str) -> tuple[UUID, UUID]:
     try:
         claims = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            secret_key,
             [ALGORITHM],
             # An expired token must still identify its user, who may have been removed.
             options={"verify_exp": False, "require": ["sub", "sid"]},
