@@ -64,12 +64,21 @@ def upgrade() -> None:
         "ix_referrals_agency_id_patient_match_key", "referrals", ["agency_id", "patient_match_key"]
     )
     op.create_index(
-        "ix_referrals_agency_id_received_at_id", "referrals", ["agency_id", "received_at", "id"]
+        "ix_referrals_received", "referrals", ["agency_id", "received_at", "id", "received_on"]
     )
     op.create_index(
-        "ix_referrals_agency_id_start_date_sort_key_id",
+        "ix_referrals_start_date",
         "referrals",
-        ["agency_id", "start_date_sort_key", "id"],
+        [
+            "agency_id",
+            "start_date_sort_key",
+            "id",
+            "branch_id",
+            "status",
+            "assignee_id",
+            "received_on",
+            "source_facility",
+        ],
     )
     op.create_index(
         "ix_referrals_agency_id_status_received_at_id",
@@ -104,6 +113,12 @@ def upgrade() -> None:
     )
     # A finer histogram tells a rare name, which the trigram index serves, from a common word.
     op.execute("ALTER TABLE referrals ALTER COLUMN search_text SET STATISTICS 1000")
+    op.create_index(
+        "ix_referrals_unassigned",
+        "referrals",
+        ["agency_id", "received_at", "id"],
+        postgresql_where=sa.text("assignee_id IS NULL"),
+    )
     op.create_index(
         "ix_referrals_flagged",
         "referrals",

@@ -27,14 +27,32 @@ class Referral(Base):
     __tablename__ = "referrals"
     __table_args__ = (
         UniqueConstraint("agency_id", "external_id"),
-        Index(None, "agency_id", "received_at", "id"),
+        # The columns after "id" let an ordered scan apply a filter without reading the table.
+        Index("ix_referrals_received", "agency_id", "received_at", "id", "received_on"),
+        Index(
+            "ix_referrals_start_date",
+            "agency_id",
+            "start_date_sort_key",
+            "id",
+            "branch_id",
+            "status",
+            "assignee_id",
+            "received_on",
+            "source_facility",
+        ),
         Index(None, "branch_id", "received_at", "id"),
         Index(None, "assignee_id", "received_at", "id"),
         Index(None, "agency_id", "status", "received_at", "id"),
         Index(None, "agency_id", "source_facility", "received_at", "id"),
-        Index(None, "agency_id", "start_date_sort_key", "id"),
         Index(None, "agency_id", "updated_at", "id"),
         Index(None, "agency_id", "patient_match_key"),
+        Index(
+            "ix_referrals_unassigned",
+            "agency_id",
+            "received_at",
+            "id",
+            postgresql_where=text("assignee_id IS NULL"),
+        ),
         Index(
             "ix_referrals_flagged",
             "agency_id",
