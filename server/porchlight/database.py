@@ -89,6 +89,8 @@ def create_engine(
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        # The connection used last has its statements prepared and its memory in the CPU cache.
+        pool_use_lifo=True,
         hide_parameters=True,
     )
     event.listen(engine.sync_engine, "handle_error", translate_outage)
