@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { Button } from '../../src/components/common';
 import { useSignOut } from '../../src/hooks/useSignOut';
+import { draftChanged } from '../../src/store/chat/unsentSlice';
 import { createTestRuntime } from '../support/createTestRuntime';
 import { addScanPage, queueDocument } from '../support/documents';
 import { buildId } from '../support/factories';
@@ -21,14 +22,15 @@ beforeEach(async () => {
   await queueDocument(runtime, { referralId: buildId() });
   addScanPage(runtime, buildId());
   addScanPage(runtime, buildId());
+  runtime.store.dispatch(draftChanged({ referralId: buildId(), text: 'Call' }));
   await renderScreen(SignOutButton, runtime);
   await pressButton('Leave');
 });
 
-test('states the count of waiting files and unsaved scan pages', () => {
+test('states the count of waiting files, scan pages and messages', () => {
   expect(
     screen.getByText(
-      /1 file waiting to upload and 2 unsaved scan pages will be deleted/,
+      /1 file waiting to upload, 2 unsaved scan pages and 1 unsent message will be deleted/,
     ),
   ).toBeOnTheScreen();
 });

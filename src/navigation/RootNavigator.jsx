@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
+import { DiscardedWorkDialog } from '../components/app/DiscardedWorkDialog';
 import { OverlayProvider, ToastProvider } from '../components/common';
 import { AccessEndedScreen } from '../screens/auth/AccessEndedScreen';
 import { ExpiryWarningDialog } from '../screens/lock/ExpiryWarningDialog';
@@ -43,6 +44,7 @@ export function RootNavigator() {
     <LockGate>
       <NavigationHost>
         <MainNavigator />
+        <DiscardedWorkDialog />
         <ExpiryWarningDialog />
       </NavigationHost>
     </LockGate>

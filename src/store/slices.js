@@ -24,6 +24,7 @@ import { scansReducer } from './scans/scansSlice';
 import { activeViewReducer } from './search/activeViewSlice';
 import { savedViewsReducer } from './search/savedViewsSlice';
 import { sessionReducer } from './session/sessionSlice';
+import { discardedWorkReducer } from './unsentWork/discardedWorkSlice';
 import { uploadActivityReducer } from './uploads/uploadActivitySlice';
 import { uploadQueueReducer } from './uploads/uploadQueueSlice';
 
@@ -112,6 +113,11 @@ export const SLICES = {
     persist: { version: 1 },
   },
   uploadActivity: { reducer: uploadActivityReducer, lifetime: 'session' },
+  discardedWork: {
+    reducer: discardedWorkReducer,
+    lifetime: 'account',
+    persist: { version: 1 },
+  },
   scans: {
     reducer: scansReducer,
     lifetime: 'account',

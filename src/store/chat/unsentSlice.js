@@ -116,6 +116,10 @@ export const {
 } = unsentSlice.actions;
 export const { selectDraft, selectOutbox } = unsentSlice.selectors;
 
+/** The referrals that have a draft or an outbox. */
+export const selectUnsentReferralIds = ({ unsent: { _persist, ...entries } }) =>
+  Object.keys(entries);
+
 export const selectAllOutboxMessages = createSelector(
   [state => state.unsent],
   ({ _persist, ...entries }) =>

@@ -1,10 +1,7 @@
 import { ignoreApiError } from '../../api/ApiError';
 import * as referralsApi from '../../api/referrals';
-import {
-  recordsReceived,
-  referralsReceived,
-  referralsRemoved,
-} from './recordsSlice';
+import { recordsReceived, referralsReceived } from './recordsSlice';
+import { removeReferrals } from './removeReferrals';
 
 /** Rejects with `not_found`, and drops the referral, when the user can no longer see it. */
 export const fetchRecord =
@@ -15,7 +12,7 @@ export const fetchRecord =
       dispatch(recordsReceived([record]));
     } catch (error) {
       if (error.code === 'not_found') {
-        dispatch(referralsRemoved([referralId]));
+        dispatch(removeReferrals([referralId]));
       }
       throw error;
     }

@@ -5,17 +5,19 @@ import {
   selectUser,
   syncCompleted,
 } from '../session/sessionSlice';
+import { selectReferralIdsWithWork } from '../unsentWork/unsentWorkSelectors';
 import {
   referralsEvicted,
   selectRecentReferralIds,
 } from './recentReferralsSlice';
 import {
   recordsReceived,
-  referralsRemoved,
   referralsUncached,
   selectAllReferrals,
   selectReferral,
 } from './recordsSlice';
+import { refreshRecord } from './referralThunks';
+import { removeReferrals } from './removeReferrals';
 
 export const OFFLINE_REFERRAL_LIMIT = 500;
 /** Comparing all records with the stored ones at once would block the UI. */
@@ -29,6 +31,14 @@ function isPastSnapshot(referral, records) {
       Date.parse(records[records.length - 1].referral.receivedAt)
   );
 }
+
+/** Unsent work outlives the cache, so only a request tells whether its referral is still visible. */
+const fetchReferralsWithWork = () => (dispatch, getState) =>
+  Promise.all(
+    selectReferralIdsWithWork(getState())
+      .filter(referralId => !selectReferral(getState(), referralId))
+      .map(referralId => dispatch(refreshRecord(referralId))),
+  );
 
 /** Makes the cache equal to the server's snapshot of the newest referrals. */
 export const syncOfflineCache =
@@ -73,6 +83,7 @@ export const syncOfflineCache =
     );
     dispatch(referralsUncached(olderIds));
     dispatch(referralsEvicted(orphanedIds));
-    dispatch(referralsRemoved(removedIds));
+    dispatch(removeReferrals(removedIds));
     dispatch(syncCompleted(Date.now()));
+    await dispatch(fetchReferralsWithWork());
   };
