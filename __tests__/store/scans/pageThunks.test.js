@@ -162,6 +162,7 @@ test('a retake that fails keeps the old page and no new file', async () => {
 });
 
 test('an edit that cannot be stored keeps the files of the stored page', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   jest
     .spyOn(runtime.keyValueStore, 'setMany')
     .mockRejectedValue(new Error('ENOSPC'));

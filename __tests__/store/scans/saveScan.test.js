@@ -90,6 +90,7 @@ test('two simultaneous saves queue one upload', async () => {
 });
 
 test('a save that cannot be stored keeps the scan', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   jest
     .spyOn(runtime.keyValueStore, 'setMany')
     .mockRejectedValue(new Error('ENOSPC'));

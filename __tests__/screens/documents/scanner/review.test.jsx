@@ -103,6 +103,7 @@ test('a Save that failed can be repeated', async () => {
   const { runtime } = await renderScanner({ pageCount: 1 });
   await chooseType('Orders');
   await act(runtime.flushStore);
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   const write = jest
     .spyOn(runtime.keyValueStore, 'setMany')
     .mockRejectedValue(new Error('ENOSPC'));
