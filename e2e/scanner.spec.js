@@ -124,3 +124,21 @@ test('denied camera access explains itself and opens Settings', async ({
     await page.evaluate(() => window.porchlightDevice.getSettingsOpenCount()),
   ).toBe(1);
 });
+
+test('says that an unsaved scan was deleted when its referral moves away', async ({
+  page,
+  agency,
+}) => {
+  await scanPages(page, 2);
+  await agency.createBranch({ code: 'south', name: 'South' });
+
+  await agency.createReferral({
+    externalId: referral.externalId,
+    branchCode: 'south',
+  });
+
+  await expect(page.getByRole('dialog')).toContainText(
+    'deleted 2 unsaved scan pages',
+  );
+  await expect.poll(() => listFileNames(page)).toEqual([]);
+});
