@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { View } from 'react-native';
 
 import { Button } from '../../src/components/common';
 import { ScannerScreen } from '../../src/screens/documents/scanner/ScannerScreen';
@@ -16,6 +17,19 @@ function PreviousScreen({ navigation, route }) {
   );
 }
 
+/** The button stands in for a pressed notification. */
+function ScannerWithLink(props) {
+  return (
+    <>
+      <ScannerScreen {...props} />
+      <Button
+        label="Open another screen"
+        onPress={() => props.navigation.push('Other')}
+      />
+    </>
+  );
+}
+
 function ScannerStack({ route }) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -24,7 +38,8 @@ function ScannerStack({ route }) {
         component={PreviousScreen}
         initialParams={route.params}
       />
-      <Stack.Screen name="Scanner" component={ScannerScreen} />
+      <Stack.Screen name="Scanner" component={ScannerWithLink} />
+      <Stack.Screen name="Other" component={View} />
     </Stack.Navigator>
   );
 }

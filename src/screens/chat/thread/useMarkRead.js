@@ -2,10 +2,10 @@ import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ignoreApiError } from '../../../api/ApiError';
+import { useIsOnScreen } from '../../../hooks/useIsOnScreen';
 import { selectIsOnline, selectSyncCount } from '../../../store/appStatusSlice';
 import { markThreadRead } from '../../../store/chat/threadThunks';
 import { selectReferral } from '../../../store/referrals/recordsSlice';
-import { useIsOnScreen } from './useIsOnScreen';
 
 /** Marks the thread read up to `sequence` while its end is on screen. */
 export function useMarkRead(referralId, sequence, isAtEnd) {

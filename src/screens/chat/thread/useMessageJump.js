@@ -2,8 +2,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useToast } from '../../../components/common';
 import { useAction } from '../../../hooks/useAction';
+import { useIsOnScreen } from '../../../hooks/useIsOnScreen';
 import { fetchThroughMessage } from '../../../store/chat/threadThunks';
-import { useIsOnScreen } from './useIsOnScreen';
 
 export const HIGHLIGHT_DURATION_MS = 3_000;
 

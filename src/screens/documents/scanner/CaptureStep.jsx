@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,6 +25,7 @@ export function CaptureStep({
   onClose,
 }) {
   const cameraRef = useRef(null);
+  const isFocused = useIsFocused();
   const [capabilities, setCapabilities] = useState(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { runPageAction, isPending } = usePageAction();
@@ -33,7 +35,7 @@ export function CaptureStep({
   const isFull = listedPages.length >= MAX_SCAN_PAGES;
   const capturePhoto = () => cameraRef.current.capturePhoto();
   const closeRetake = () => onReview(replacedPage);
-  useBackHandler(closeRetake, isRetake);
+  useBackHandler(closeRetake, isRetake && isFocused);
 
   async function handleShutter() {
     const thunk = isRetake

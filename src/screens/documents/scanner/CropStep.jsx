@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,11 +21,12 @@ export function CropStep({ referralId, page, onClose }) {
   const { source, rotation } = page;
   const { ImageView } = useDevice();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { runPageAction, isPending } = usePageAction();
   const [rotatedCrop, setRotatedCrop] = useState(() =>
     rotateCrop(page.crop, rotation),
   );
-  useBackHandler(onClose);
+  useBackHandler(onClose, isFocused);
 
   // iOS would take a drag of a left handle for its swipe back.
   useEffect(() => {

@@ -1,11 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { useDevice } from '../../../contexts/RuntimeContext';
-import { selectAppState } from '../../../store/appStatusSlice';
-import { selectIsLocked } from '../../../store/lockSlice';
+import { useIsOnScreen } from '../../../hooks/useIsOnScreen';
 import { ViewerMessage } from '../viewer/ViewerMessage';
 import { PageGuide } from './PageGuide';
 import { useCameraPermission } from './useCameraPermission';
@@ -17,9 +14,7 @@ import { useCameraPermission } from './useCameraPermission';
 export function Viewfinder({ cameraRef, isTorchOn, onCapabilitiesChange }) {
   const { CameraView, openSettings } = useDevice();
   const permission = useCameraPermission();
-  const isFocused = useIsFocused();
-  const isLocked = useSelector(selectIsLocked);
-  const isInFront = useSelector(selectAppState) === 'active';
+  const isOnScreen = useIsOnScreen();
   const [hasFailed, setHasFailed] = useState(false);
 
   function handleError() {
@@ -60,7 +55,7 @@ export function Viewfinder({ cameraRef, isTorchOn, onCapabilitiesChange }) {
       {permission === 'granted' && (
         <CameraView
           ref={cameraRef}
-          isActive={isFocused && isInFront && !isLocked}
+          isActive={isOnScreen}
           isTorchOn={isTorchOn}
           onReady={onCapabilitiesChange}
           onError={handleError}
