@@ -57,6 +57,9 @@ export async function startBackend({
       `--port=${port}`,
       '--no-access-log',
       '--ws-max-size=262144',
+      '--ws-per-message-deflate=false',
+      // Longer than the clients' own, so that none reuses a connection that the server is closing.
+      '--timeout-keep-alive=75',
       '--timeout-graceful-shutdown=2',
       ...extraUvicornArgs,
     ],
