@@ -1,8 +1,10 @@
+import { expect } from '@playwright/test';
 import { addMinutes } from 'date-fns';
 import { controlNetwork } from '../../e2e/support/controlNetwork.mjs';
 import { getPhonePath, getSceneTime } from './sceneData.mjs';
 
-const IDLE_MS = 400;
+const IDLE_MS = 300;
+const IDLE_TIMEOUT_MS = 30_000;
 const DEFAULT_ELAPSED_MINUTES = 2;
 const PRESSABLE_ROLES = ['button', 'tab', 'radio', 'checkbox'];
 
@@ -32,19 +34,20 @@ export async function createPhone(page) {
   const activeRequests = new Set();
 
   page.on('request', request => activeRequests.add(request));
-  page.on('requestfinished', request => activeRequests.delete(request));
+  page.on('response', response => activeRequests.delete(response.request()));
   page.on('requestfailed', request => activeRequests.delete(request));
+  page.on('load', () => activeRequests.clear());
   await page.emulateMedia({ reducedMotion: 'reduce' });
 
   /** Leaves requests to `urlPattern` unanswered. */
   const holdRequests = urlPattern =>
     page.route(urlPattern, route => activeRequests.delete(route.request()));
 
-  async function waitUntilIdle(duration = IDLE_MS) {
-    do {
+  const waitUntilIdle = (duration = IDLE_MS) =>
+    expect(async () => {
       await waitForStaticPage(page, duration);
-    } while (activeRequests.size > 0);
-  }
+      expect([...activeRequests].map(request => request.url())).toEqual([]);
+    }).toPass({ intervals: [0], timeout: IDLE_TIMEOUT_MS });
 
   async function openApp(elapsedMinutes) {
     await page.clock.setSystemTime(addMinutes(getSceneTime(), elapsedMinutes));
