@@ -84,7 +84,12 @@ module.exports = {
       },
     },
     {
-      files: ['dev/device/**', 'dev/preview/**', 'dev/screenshots/**', 'e2e/**'],
+      files: [
+        'dev/device/**',
+        'dev/preview/**',
+        'dev/screenshots/**',
+        'e2e/**',
+      ],
       env: { browser: true },
     },
     {

@@ -19,7 +19,10 @@ const createView = (name, filters = {}) =>
 
 test.beforeEach(async ({ agency, member, connectStaff }) => {
   staff = await connectStaff(member);
-  await staff.addFlag(await agency.createReferral({ patientLast: 'Okafor' }), FLAG);
+  await staff.addFlag(
+    await agency.createReferral({ patientLast: 'Okafor' }),
+    FLAG,
+  );
   await agency.createReferral({
     patientLast: 'García',
     serviceLine: 'hospice',
