@@ -56,7 +56,16 @@ export async function createPhone(page) {
   }
 
   // Scenes share their accounts, so none may mark a message or a notification as read.
-  await holdRequests(/\/read$/);
+  await holdRequests(/\/notifications\/read$/);
+  await page.route(/\/messages\/read$/, route =>
+    route.fulfill({
+      json: {
+        ...route.request().postDataJSON(),
+        unreadCount: 0,
+        unreadNotificationCount: 0,
+      },
+    }),
+  );
 
   return {
     page,

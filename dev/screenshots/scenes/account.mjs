@@ -18,9 +18,7 @@ const submitEmail = email =>
 const openCodeEntry = email => defineScene(launchSignedOut, submitEmail(email));
 
 const sendMalformedInsights = ({ page }) =>
-  page.route(/\/insights/, route =>
-    route.fulfill({ json: { referralCount: 1 } }),
-  );
+  page.route(/\/insights/, route => route.fulfill({ json: { days: 30 } }));
 
 export const ACCOUNT_SCENES = {
   'sign-in': launchSignedOut,

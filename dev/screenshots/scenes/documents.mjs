@@ -83,6 +83,7 @@ export const DOCUMENT_SCENES = {
   ),
 
   viewer: defineScene(openPacket, waitForText('1 of 40')),
+  'viewer-go-to-page': defineScene(openPacket, 'Page 1 of'),
   'viewer-loading': defineScene(holdRequests(FILE_URL), openPacket),
   'viewer-error': defineScene(failRequests(FILE_URL), openPacket),
   'viewer-offline': defineScene(openDocuments, goOffline, 'Discharge packet'),
@@ -95,7 +96,7 @@ export const DOCUMENT_SCENES = {
     openLongReferral,
     'Documents',
     'Discharge_summary',
-    'Page 1 of',
+    waitForText('1 of 1'),
   ),
 
   scanner: scanTwoPages,

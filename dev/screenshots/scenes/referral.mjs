@@ -14,10 +14,11 @@ const RECORD_URL = /\/(record|timeline|offline-snapshot)/;
 const EMAILS_URL = /\/emails/;
 
 const openUncachedReferral = defineScene(withNothingCached, /Okafor/);
-const openEmail = defineScene(openFullReferral, 'Emails', /Re: Home health/);
-const scrollDown = async ({ page }) => {
+const openEmails = defineScene(openFullReferral, 'Emails');
+const scrollDown = async ({ page, waitUntilIdle }) => {
   await page.getByRole('heading', { name: 'Patient', exact: true }).hover();
   await page.mouse.wheel(0, 300);
+  await waitUntilIdle();
 };
 
 export const REFERRAL_SCENES = {
@@ -52,7 +53,11 @@ export const REFERRAL_SCENES = {
     'Save',
   ),
   'referral-assign': defineScene(openNewReferral, 'Unassigned'),
-  'referral-checklist-item': defineScene(openFullReferral, 'Face-to-face'),
+  'referral-checklist-item': defineScene(
+    openFullReferral,
+    scrollDown,
+    'Face-to-face',
+  ),
 
   eligibility: defineScene(openFullReferral, 'Eligibility'),
   'eligibility-ineligible': defineScene(openReferral('R-10479'), 'Eligibility'),
@@ -64,11 +69,15 @@ export const REFERRAL_SCENES = {
   'flags-long-names': defineScene(openLongReferral, 'Flags'),
   'flags-add': defineScene(openFullReferral, 'Flags', 'Add flag'),
 
-  emails: openEmail,
-  'emails-loading': defineScene(holdRequests(EMAILS_URL), openEmail),
+  emails: openEmails,
+  'emails-loading': defineScene(holdRequests(EMAILS_URL), openEmails),
   'emails-empty': defineScene(openNewReferral, 'Emails'),
-  'emails-error': defineScene(failRequests(EMAILS_URL), openEmail),
-  'emails-offline': defineScene(failRequests(EMAILS_URL), openEmail, goOffline),
+  'emails-error': defineScene(failRequests(EMAILS_URL), openEmails),
+  'emails-offline': defineScene(
+    failRequests(EMAILS_URL),
+    openEmails,
+    goOffline,
+  ),
   'emails-attachment': defineScene(openReferral('R-10479'), 'Emails'),
   'emails-long-names': defineScene(openLongReferral, 'Emails'),
 };

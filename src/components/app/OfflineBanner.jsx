@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../../store/appStatusSlice';
 import { selectLastSyncedAt } from '../../store/session/sessionSlice';
 import { formatDateTime } from '../../utils/formatDate';
-import { Banner } from '../common';
+import { Banner, CompactText } from '../common';
 
 /** Renders nothing while online. */
 export function OfflineBanner() {
@@ -15,5 +15,9 @@ export function OfflineBanner() {
   const syncText = lastSyncedAt
     ? `Last synced: ${formatDateTime(lastSyncedAt)}`
     : 'Nothing is saved on this phone yet.';
-  return <Banner severity="offline" message={`You're offline. ${syncText}`} />;
+  return (
+    <CompactText>
+      <Banner severity="offline" message={`You're offline. ${syncText}`} />
+    </CompactText>
+  );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
@@ -15,6 +15,7 @@ export function FilterChip({
   disabled = false,
   ...props
 }) {
+  const maxWidth = useWindowDimensions().width - 2 * spacing.gutter;
   const color = isSelected ? colors.textInverse : colors.text;
   const Surface = isSelected ? Gradient : View;
   return (
@@ -23,7 +24,7 @@ export function FilterChip({
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={disabled}
-      style={[styles.target, disabled && styles.disabled]}
+      style={[styles.target, { maxWidth }, disabled && styles.disabled]}
       {...props}
     >
       <Surface
@@ -45,7 +46,7 @@ export function FilterChip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: 260 },
+  target: { justifyContent: 'center', paddingVertical: spacing.xs },
   disabled: { opacity: 0.5 },
   chip: {
     minHeight: sizes.chip,

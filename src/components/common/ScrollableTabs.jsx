@@ -5,7 +5,13 @@ import {
   View,
   useWindowDimensions,
 } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  colors,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme';
 import { CountBadge } from './CountBadge';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -59,6 +65,7 @@ export function ScrollableTabs({ tabs, selectedKey, onSelect }) {
               >
                 <Text
                   variant="bodyStrong"
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                   color={isSelected ? colors.primary : colors.textSecondary}
                 >
                   {tab.label}

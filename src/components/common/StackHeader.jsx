@@ -1,15 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, colors, sizes, spacing } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const TITLE_PROPS = {
-  align: 'center',
-  numberOfLines: 1,
-  maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
-};
+const TITLE_PROPS = { align: 'center', numberOfLines: 1 };
 
 /** An inner screen's header. `children`, such as a SearchField, replace the title. */
 export function StackHeader({ title, subtitle, onBack, actions, children }) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, colors, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { HeaderBar } from './HeaderBar';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -18,7 +18,7 @@ export function TabHeader({
       role="heading"
       variant="title"
       numberOfLines={1}
-      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+
       style={styles.title}
     >
       {title}
@@ -44,7 +44,6 @@ export function TabHeader({
             variant="caption"
             color={colors.textSecondary}
             numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {subtitle}
           </Text>
@@ -57,7 +56,7 @@ export function TabHeader({
 
 const styles = StyleSheet.create({
   bar: { paddingLeft: spacing.gutter, paddingRight: 6 },
-  titles: { flex: 1, paddingVertical: spacing.xs },
+  titles: { flex: 1, paddingVertical: 6 },
   switcher: {
     maxWidth: '100%',
     alignSelf: 'flex-start',

@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { Text as NativeText } from 'react-native';
+import { MaxFontScaleContext } from '../../contexts/MaxFontScaleContext';
 import { colors, typography } from '../../theme';
 
 /** Text in a `variant` of the theme's `typography`. */
@@ -9,8 +11,10 @@ export function Text({
   style,
   ...props
 }) {
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScale}
       style={[typography[variant], { color, textAlign: align }, style]}
       {...props}
     />

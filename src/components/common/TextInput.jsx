@@ -1,9 +1,11 @@
-import { useLayoutEffect, useState } from 'react';
+import { useContext, useLayoutEffect, useState } from 'react';
 import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
+import { MaxFontScaleContext } from '../../contexts/MaxFontScaleContext';
 import { colors, fonts } from '../../theme';
 
 /** A borderless text input in the app's font. */
 export function TextInput({ value, onChangeText, style, ...props }) {
+  const maxFontScale = useContext(MaxFontScaleContext);
   // Inside a Portal, `value` arrives one commit after the keystroke. Rendering
   // typedText for that commit keeps the native input from resetting its cursor.
   const [typedText, setTypedText] = useState(null);
@@ -19,6 +21,7 @@ export function TextInput({ value, onChangeText, style, ...props }) {
       value={typedText ?? value}
       onChangeText={handleChangeText}
       placeholderTextColor={colors.textSecondary}
+      maxFontSizeMultiplier={maxFontScale}
       cursorColor={colors.primary}
       style={[styles.input, style]}
       {...props}

@@ -9,6 +9,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { ChipRow } from './ChipRow';
 export { CODE_LENGTH, CodeField } from './CodeField';
+export { CompactText } from './CompactText';
 export { CountBadge } from './CountBadge';
 export { DetailRow } from './DetailRow';
 export { Dialog } from './Dialog';

@@ -8,7 +8,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { colors, radii, spacing, tones } from '../../theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  radii,
+  spacing,
+  tones,
+} from '../../theme';
 import { Icon, Text } from '../common';
 
 export const SWIPE_THRESHOLD = 96;
@@ -38,7 +44,12 @@ function ActionBackground({ action, direction, offset }) {
     >
       <Animated.View style={[styles.action, labelStyle]}>
         <Icon name={action.icon} size={24} color={colors.textInverse} />
-        <Text variant="caption" color={colors.textInverse} align="center">
+        <Text
+          variant="caption"
+          color={colors.textInverse}
+          align="center"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {action.label}
         </Text>
       </Animated.View>

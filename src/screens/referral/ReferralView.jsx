@@ -1,8 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { OfflineBanner } from '../../components/app/OfflineBanner';
-import { Screen } from '../../components/common';
+import { CompactText, Screen } from '../../components/common';
 import { ChangeStatusSheet } from '../../components/referral';
 import { ReferralTabs } from './ReferralTabs';
 import { CollapsibleSummary } from './summary/CollapsibleSummary';
@@ -11,6 +12,9 @@ import { SummaryCard } from './summary/SummaryCard';
 import { useCollapseOnScroll } from './summary/useCollapseOnScroll';
 import { TabContent } from './TabContent';
 
+/** In a shorter window, measured at normal text size, only Details has room for the summary card. */
+const MIN_TALL_WINDOW_HEIGHT = 640;
+
 export function ReferralView({ record, recordLoad }) {
   const navigation = useNavigation();
   const { tab = 'details' } = useRoute().params;
@@ -18,7 +22,10 @@ export function ReferralView({ record, recordLoad }) {
   const [isStatusSheetVisible, setIsStatusSheetVisible] = useState(false);
   const [summaryHeight, setSummaryHeight] = useState(0);
   const { isScrolled, handleScroll } = useCollapseOnScroll(tab, summaryHeight);
-  const isCollapsed = isScrolled || tab === 'chat';
+  const { height, fontScale } = useWindowDimensions();
+  const isWindowTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const hasSummary = isWindowTall ? tab !== 'chat' : tab === 'details';
+  const isCollapsed = isScrolled || !hasSummary;
   const openStatusSheet = () => setIsStatusSheetVisible(true);
   const openChat = () => selectTab('chat');
 
@@ -41,7 +48,9 @@ export function ReferralView({ record, recordLoad }) {
         height={summaryHeight}
         onHeightChange={setSummaryHeight}
       >
-        <SummaryCard referral={referral} onChangeStatus={openStatusSheet} />
+        <CompactText>
+          <SummaryCard referral={referral} onChangeStatus={openStatusSheet} />
+        </CompactText>
       </CollapsibleSummary>
       <ReferralTabs record={record} selectedKey={tab} onSelect={selectTab} />
       <TabContent

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { OfflineBanner } from '../../components/app/OfflineBanner';
 import {
   Button,
+  CompactText,
   Screen,
   SearchField,
   StackHeader,
@@ -30,7 +31,7 @@ function getHint({ text, search, isOnline }) {
     return `Type at least ${MIN_QUERY_LENGTH} characters`;
   }
   if (!isOnline) {
-    return 'Searching saved referrals. Reconnect to save a view.';
+    return 'Reconnect to save a view';
   }
   return isSearchEmpty(search) ? 'Search or filter to save a view' : '';
 }
@@ -79,7 +80,7 @@ export function SearchScreen({ navigation, route }) {
         <SearchField
           autoFocus={!initialFilters}
           label="Search referrals"
-          placeholder="Name, source, ID or diagnosis"
+          placeholder="Name, source, ID, diagnosis"
           value={text}
           onChangeText={setText}
           maxLength={MAX_QUERY_LENGTH}
@@ -92,31 +93,33 @@ export function SearchScreen({ navigation, route }) {
         onFiltersChange={changes => setFilters({ ...filters, ...changes })}
         onSortChange={setSort}
       />
-      <View style={styles.toolbar}>
-        <Text
-          variant="caption"
-          color={colors.textSecondary}
-          style={styles.hint}
-        >
-          {getHint({ text, search, isOnline })}
-        </Text>
-        {!isEmpty && (
+      <CompactText>
+        <View style={styles.toolbar}>
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            style={styles.hint}
+          >
+            {getHint({ text, search, isOnline })}
+          </Text>
+          {!isEmpty && (
+            <Button
+              isCompact
+              variant="text"
+              label="Clear"
+              onPress={clearSearch}
+            />
+          )}
           <Button
             isCompact
             variant="text"
-            label="Clear"
-            onPress={clearSearch}
+            icon="bookmark-plus-outline"
+            label="Save view"
+            disabled={isEmpty || !isOnline}
+            onPress={() => setIsNaming(true)}
           />
-        )}
-        <Button
-          isCompact
-          variant="text"
-          icon="bookmark-plus-outline"
-          label="Save view"
-          disabled={isEmpty || !isOnline}
-          onPress={() => setIsNaming(true)}
-        />
-      </View>
+        </View>
+      </CompactText>
       <ReferralList
         search={listSearch}
         emptyState={{

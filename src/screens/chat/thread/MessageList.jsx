@@ -80,8 +80,15 @@ export function MessageList({ listRef, referralId, thread, outbox, jump }) {
     [actions, highlight, jumpToMessage, messages],
   );
 
+  // A reply preview, a notice or a longer draft shortens the list, which would cover the latest message.
+  function keepEndInView() {
+    if (isLaidOut && isAtEnd && !highlight) {
+      listRef.current.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
-    <View style={styles.list}>
+    <View style={styles.list} onLayout={keepEndInView}>
       <FlashList
         ref={listRef}
         testID="message-list"

@@ -4,7 +4,9 @@ import { useSelector } from 'react-redux';
 import { IconButton, Screen, Text } from '../../../components/common';
 import { DOCUMENT_TYPES, UPLOAD_STATES } from '../../../constants/labels';
 import { selectDocument } from '../../../store/documents/documentSelectors';
+import { selectReferral } from '../../../store/referrals/recordsSlice';
 import { colors, COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../../../theme';
+import { formatPatientName } from '../../../utils/formatName';
 import { CanvasStatusBar } from '../CanvasStatusBar';
 import { ViewerContent } from './ViewerContent';
 
@@ -15,15 +17,20 @@ const TITLE_PROPS = {
   maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
 };
 
-function formatSubtitle({ type, upload, uploadState }) {
-  const typeLabel = DOCUMENT_TYPES[type].label;
-  return upload
-    ? `${typeLabel} · ${UPLOAD_STATES[uploadState].label}`
-    : typeLabel;
+function formatSubtitle({ type, upload, uploadState }, referral) {
+  return [
+    referral && formatPatientName(referral),
+    upload ? UPLOAD_STATES[uploadState].label : DOCUMENT_TYPES[type].label,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function DocumentViewerScreen({ navigation, route }) {
   const item = useSelector(state => selectDocument(state, route.params));
+  const referral = useSelector(state =>
+    selectReferral(state, route.params.referralId),
+  );
 
   return (
     <Screen edges={['top', 'bottom']} style={styles.screen}>
@@ -41,7 +48,7 @@ export function DocumentViewerScreen({ navigation, route }) {
               {item.name}
             </Text>
             <Text variant="caption" {...TITLE_PROPS} style={styles.subtitle}>
-              {formatSubtitle(item)}
+              {formatSubtitle(item, referral)}
             </Text>
           </View>
         )}

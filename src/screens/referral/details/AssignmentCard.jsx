@@ -16,7 +16,7 @@ import {
   markReviewed,
 } from '../../../store/referrals/referralThunks';
 import { selectUserId } from '../../../store/session/sessionSlice';
-import { colors, spacing } from '../../../theme';
+import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../../../theme';
 import { cardStyles } from '../cardStyles';
 import { useGetMemberName } from '../useGetMemberName';
 import { AssignSheet } from './AssignSheet';
@@ -59,7 +59,11 @@ export function AssignmentCard({ referral }) {
         leading={assigneeId && <Avatar name={assigneeName} size={40} />}
         trailing={
           !offlineProps.disabled && (
-            <Text variant="bodyStrong" color={colors.primary}>
+            <Text
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              variant="bodyStrong"
+              color={colors.primary}
+            >
               {assigneeId ? 'Reassign' : 'Assign'}
             </Text>
           )
@@ -85,7 +89,7 @@ export function AssignmentCard({ referral }) {
           {canReview && (
             <ActionButton
               label="Mark reviewed"
-              icon="eye-check-outline"
+              icon="check-all"
               thunk={markReviewed(referral)}
               successMessage="Marked as reviewed"
             />

@@ -5,14 +5,14 @@ export function formatTimerTitle(timer, now) {
   const interval = formatInterval(timer.overdueAt, now);
   return now >= Date.parse(timer.overdueAt)
     ? `Response overdue by ${interval}`
-    : `Respond within ${interval}`;
+    : `Respond in ${interval}`;
 }
 
 export function formatDeadlineTitle(deadline, now) {
   const interval = formatInterval(deadline.dueAt, now);
   return now > Date.parse(deadline.dueAt)
-    ? `Assessment overdue by ${interval}`
-    : `Assessment due in ${interval}`;
+    ? `First visit overdue by ${interval}`
+    : `First visit due in ${interval}`;
 }
 
 /** In the branch's time zone. It avoids "Today", which is relative to the phone's. */

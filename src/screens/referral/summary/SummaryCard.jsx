@@ -53,5 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginBottom: 2,
   },
 });
