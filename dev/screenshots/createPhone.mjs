@@ -55,7 +55,7 @@ export async function createPhone(page) {
     await page.getByRole('heading').or(page.getByRole('tab')).first().waitFor();
   }
 
-  // Scenes share their accounts, so none may mark a message or a notification as read.
+  // Scenes share their accounts, so none may mark a message or a notification as read on the server.
   await holdRequests(/\/notifications\/read$/);
   await page.route(/\/messages\/read$/, route =>
     route.fulfill({

@@ -47,6 +47,8 @@ test('seed the agencies and sign in the phones', async ({
 
   await Promise.all([
     savePhone('coordinator', signInAs(members.dana.email)),
+    savePhone('marketer', signInAs(members.marcus.email)),
+    savePhone('branchStaff', signInAs(members.priya.email)),
     savePhone('emptyAgency', signInAs('jordan@cedarridge.example')),
     savePhone('longNames', signInAs(longNames.member.email)),
     savePhone('removed', signInAs(longNames.spareMember.email)),

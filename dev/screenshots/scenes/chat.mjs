@@ -41,5 +41,12 @@ export const CHAT_SCENES = {
     ({ page }) => chooseMessageAction(page, MESSAGE_TEXT, 'Reply'),
     typeMessage('I’ll call her now.'),
   ),
+  'chat-draft-discarded': defineScene(
+    openChat,
+    typeMessage('Will do.'),
+    'Back',
+    failRequests(/\/record/, 404, 'not_found'),
+    /Okafor/,
+  ),
   'chat-missing-items': defineScene(openFullReferral, 'Request missing items'),
 };

@@ -1,3 +1,4 @@
+import { PDFDocument, PDFHexString } from 'pdf-lib';
 import { attachFile, pickFiles } from '../../../e2e/support/documents.mjs';
 import { createNumberedPdf } from '../../fixtures/createPdf.mjs';
 import {
@@ -18,7 +19,12 @@ const FILE_URL = /\/documents\/.*\/file/;
 const openDocuments = defineScene(openFullReferral, 'Documents');
 const openPacket = defineScene(openDocuments, 'Discharge packet');
 const openScanner = defineScene(openDocuments, 'Scan');
-const scanTwoPages = defineScene(openScanner, 'Take photo', 'Take photo');
+const scanTwoPages = defineScene(
+  openScanner,
+  'Take photo',
+  'Take photo',
+  waitForText(/^2 pages$/),
+);
 const reviewScan = defineScene(scanTwoPages, 'Review');
 const attachOrders = ({ page }) => attachFile(page, 'Wound care orders.pdf');
 const queueOrders = defineScene(openDocuments, goOffline, attachOrders);
@@ -32,8 +38,27 @@ const pickFile =
       buffer: await createContent(),
     });
 
-const sendDamagedFile = ({ page }) =>
-  page.route(FILE_URL, route => route.fulfill({ body: '%PDF-1.7' }));
+const replaceDownload =
+  createContent =>
+  ({ page }) =>
+    page.route(FILE_URL, async route =>
+      route.fulfill({ body: await createContent() }),
+    );
+
+/** A PDF that asks for a password and accepts none. */
+async function createLockedPdf() {
+  const pdf = await PDFDocument.create();
+  const hash = PDFHexString.of('00'.repeat(32));
+  pdf.context.trailerInfo.Encrypt = pdf.context.obj({
+    Filter: 'Standard',
+    V: 1,
+    R: 2,
+    P: -1,
+    O: hash,
+    U: hash,
+  });
+  return Buffer.from(await pdf.save({ useObjectStreams: false }));
+}
 
 export const DOCUMENT_SCENES = {
   documents: openDocuments,
@@ -88,9 +113,14 @@ export const DOCUMENT_SCENES = {
   'viewer-error': defineScene(failRequests(FILE_URL), openPacket),
   'viewer-offline': defineScene(openDocuments, goOffline, 'Discharge packet'),
   'viewer-damaged': defineScene(
-    sendDamagedFile,
+    replaceDownload(() => '%PDF-1.7'),
     openPacket,
     waitForText("can't be opened"),
+  ),
+  'viewer-password': defineScene(
+    replaceDownload(createLockedPdf),
+    openPacket,
+    waitForText('needs a password'),
   ),
   'viewer-long-names': defineScene(
     openLongReferral,

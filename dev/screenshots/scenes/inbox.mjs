@@ -10,6 +10,7 @@ import {
   failRequests,
   goOffline,
   holdRequests,
+  launch,
   typeText,
   withLongNames,
   withNothingCached,
@@ -49,6 +50,8 @@ export const INBOX_SCENES = {
     'Home health referrals',
   ),
   'inbox-mine': defineScene(asCoordinator, 'Mine'),
+  'inbox-marketer': launch('marketer'),
+  'inbox-branch-staff': launch('branchStaff'),
   'inbox-swipe': defineScene(asCoordinator, dragRowRight),
   'inbox-menu': defineScene(asCoordinator, swipeRowLeft('Okafor')),
   'inbox-menu-offline': defineScene(

@@ -18,6 +18,7 @@ export const SCENES = {
   ...TAB_SCENES,
 };
 
+/** These are also captured on TALL_DISPLAY. */
 export const SCROLLING_SCENE_NAMES = [
   'referral-details',
   'referral-details-long-names',

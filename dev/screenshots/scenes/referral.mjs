@@ -7,6 +7,7 @@ import {
   openLongReferral,
   openNewReferral,
   openReferral,
+  typeText,
   withNothingCached,
 } from './steps.mjs';
 
@@ -52,6 +53,13 @@ export const REFERRAL_SCENES = {
     'Admitted',
     'Save',
   ),
+  'referral-status-conflict': defineScene(
+    failRequests(/\/status$/, 409, 'version_conflict'),
+    openFullReferral,
+    'Change status',
+    'Accepted',
+    'Save',
+  ),
   'referral-assign': defineScene(openNewReferral, 'Unassigned'),
   'referral-checklist-item': defineScene(
     openFullReferral,
@@ -68,6 +76,13 @@ export const REFERRAL_SCENES = {
   'flags-offline': defineScene(openFullReferral, 'Flags', goOffline),
   'flags-long-names': defineScene(openLongReferral, 'Flags'),
   'flags-add': defineScene(openFullReferral, 'Flags', 'Add flag'),
+  'flags-discard': defineScene(
+    openFullReferral,
+    'Flags',
+    'Add flag',
+    typeText('Note', 'Needs an interpreter'),
+    'Close',
+  ),
 
   emails: openEmails,
   'emails-loading': defineScene(holdRequests(EMAILS_URL), openEmails),

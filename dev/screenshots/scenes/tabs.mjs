@@ -6,6 +6,7 @@ import {
   failRequests,
   goOffline,
   holdRequests,
+  launch,
   withLongNames,
   withNothingCached,
 } from './steps.mjs';
@@ -15,6 +16,7 @@ const INSIGHTS_URL = /\/insights/;
 
 export const TAB_SCENES = {
   notifications: defineScene(asCoordinator, 'Notifications'),
+  'notifications-marketer': defineScene(launch('marketer'), 'Notifications'),
   'notifications-loading': defineScene(
     holdRequests(NOTIFICATIONS_URL),
     withNothingCached,

@@ -6,18 +6,20 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, shadows, spacing, tones } from '../../theme';
+import { colors, radii, shadows, sizes, spacing, tones } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { SEVERITIES } from './severities';
 import { Text } from './Text';
 
-const SLIDE_DISTANCE = 120;
+const SLIDE_DISTANCE = 180;
 
 export function Toast({ title, message, severity = 'info', onDismiss }) {
   const insets = useSafeAreaInsets();
   const { icon, tone } = SEVERITIES[severity];
   const { foreground, background } = tones[tone];
+  // Under the header, so that Back stays reachable right after a save.
+  const top = insets.top + sizes.header + spacing.sm;
   const offset = useSharedValue(-SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.value }],
@@ -29,11 +31,7 @@ export function Toast({ title, message, severity = 'info', onDismiss }) {
 
   return (
     <Animated.View
-      style={[
-        styles.toast,
-        { top: insets.top + spacing.sm, backgroundColor: background },
-        slideStyle,
-      ]}
+      style={[styles.toast, { top, backgroundColor: background }, slideStyle]}
     >
       <View style={[styles.disc, { backgroundColor: foreground }]}>
         <Icon name={icon} size={18} color={colors.textInverse} />
