@@ -11,7 +11,7 @@ import { seedLongNames } from './seedLongNames.mjs';
 
 const SETUP_TIMEOUT_MS = 600_000;
 // Longer than the app's delay between a change to its cache and the write.
-const CACHE_WRITE_MS = 3_000;
+const CACHE_WRITE_MS = 1_500;
 
 test('seed the agencies and sign in the phones', async ({
   browser,
@@ -45,24 +45,22 @@ test('seed the agencies and sign in the phones', async ({
     seedLongNames(backend, now),
   ]);
 
-  await Promise.all([
-    savePhone('coordinator', signInAs(members.dana.email)),
-    savePhone('marketer', signInAs(members.marcus.email)),
-    savePhone('branchStaff', signInAs(members.priya.email)),
-    savePhone('emptyAgency', signInAs('jordan@cedarridge.example')),
-    savePhone('longNames', signInAs(longNames.member.email)),
-    savePhone('removed', signInAs(longNames.spareMember.email)),
-    savePhone('nothingCached', async phone => {
-      await phone.failRequests(
-        /\/(offline-snapshot|referrals|saved-views|notifications)/,
-      );
-      await signInAs(members.elena.email)(phone);
-    }),
-    savePhone('firstSignIn', async ({ page }) => {
-      const code = await requestCode(page, backend, members.tom.email);
-      await getCodeField(page).fill(code);
-      await expect(page.getByText('Protect patient information')).toBeVisible();
-    }),
-  ]);
+  await savePhone('coordinator', signInAs(members.dana.email));
+  await savePhone('marketer', signInAs(members.marcus.email));
+  await savePhone('branchStaff', signInAs(members.priya.email));
+  await savePhone('emptyAgency', signInAs('jordan@cedarridge.example'));
+  await savePhone('longNames', signInAs(longNames.member.email));
+  await savePhone('removed', signInAs(longNames.spareMember.email));
+  await savePhone('nothingCached', async phone => {
+    await phone.failRequests(
+      /\/(offline-snapshot|referrals|saved-views|notifications)/,
+    );
+    await signInAs(members.elena.email)(phone);
+  });
+  await savePhone('firstSignIn', async ({ page }) => {
+    const code = await requestCode(page, backend, members.tom.email);
+    await getCodeField(page).fill(code);
+    await expect(page.getByText('Protect patient information')).toBeVisible();
+  });
   await longNames.platform.removeMember(longNames.spareMember);
 });
