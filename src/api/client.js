@@ -1,7 +1,7 @@
 import axios from 'axios';
-import { strFromU8 } from 'fflate';
 
 import { createEmitter } from '../utils/createEmitter';
+import { decodeAscii } from '../utils/decodeAscii';
 import {
   ApiError,
   buildResponseError,
@@ -118,7 +118,7 @@ export function createApiClient({ baseUrl, adapter }) {
       });
       return status < 300
         ? { status, data }
-        : { status, data: parseJson(strFromU8(new Uint8Array(data))) };
+        : { status, data: parseJson(decodeAscii(new Uint8Array(data))) };
     }
     return sendRequest(path, transport, options);
   }

@@ -27,3 +27,9 @@ test('another key cannot decrypt', () => {
 
   expect(() => decryptValue(text, new Uint8Array(32))).toThrow('invalid tag');
 });
+
+test('a value of a megabyte survives encryption', () => {
+  const text = 'García '.repeat(150_000);
+
+  expect(decryptValue(encryptValue(text, KEY), KEY)).toBe(text);
+});

@@ -1,16 +1,16 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { managedNonce } from '@noble/ciphers/utils.js';
 import { fromByteArray, toByteArray } from 'base64-js';
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { deflateRaw, inflateRaw } from 'pako';
+
+import { decodeAscii } from '../../utils/decodeAscii';
 
 const createCipher = managedNonce(xchacha20poly1305);
 
 // Without a JIT, inflating a byte costs far less than decrypting one, so compression speeds up launch.
-const DEFLATE_OPTIONS = { level: 4, mem: 4 };
+const DEFLATE_OPTIONS = { level: 3 };
 
-// ASCII needs no UTF-8 decoding, which without TextDecoder would cost more than all other steps.
-const AS_SINGLE_BYTES = true;
-
+/** Escapes other characters, so that a launch decodes no UTF-8. */
 function stringifyAsAscii(value) {
   return JSON.stringify(value).replace(
     /[\u0080-\uffff]/g,
@@ -20,12 +20,12 @@ function stringifyAsAscii(value) {
 
 /** ASCII-only JSON, then deflate, then XChaCha20-Poly1305 with a random nonce, then base64. */
 export function encryptValue(value, encryptionKey) {
-  const bytes = deflateSync(strToU8(stringifyAsAscii(value)), DEFLATE_OPTIONS);
+  const bytes = deflateRaw(stringifyAsAscii(value), DEFLATE_OPTIONS);
   return fromByteArray(createCipher(encryptionKey).encrypt(bytes));
 }
 
 /** Throws if `text` was altered or was encrypted with another key. */
 export function decryptValue(text, encryptionKey) {
   const bytes = createCipher(encryptionKey).decrypt(toByteArray(text));
-  return JSON.parse(strFromU8(inflateSync(bytes), AS_SINGLE_BYTES));
+  return JSON.parse(decodeAscii(inflateRaw(bytes)));
 }

@@ -21,7 +21,7 @@ import { removeReferrals } from './removeReferrals';
 
 export const OFFLINE_REFERRAL_LIMIT = 500;
 /** Comparing all records with the stored ones at once would block the UI. */
-const MERGE_BATCH_SIZE = 100;
+const MERGE_BATCH_SIZE = 50;
 
 /** A referral that is missing from a full snapshot may only be older than all of it. */
 function isPastSnapshot(referral, records) {
