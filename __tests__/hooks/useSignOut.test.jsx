@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { Button } from '../../src/components/common';
 import { useSignOut } from '../../src/hooks/useSignOut';
@@ -6,14 +6,12 @@ import { draftChanged } from '../../src/store/chat/unsentSlice';
 import { createTestRuntime } from '../support/createTestRuntime';
 import { addScanPage, queueDocument } from '../support/documents';
 import { buildId } from '../support/factories';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderWithProviders';
 
 function SignOutButton() {
   return <Button label="Leave" onPress={useSignOut()} />;
 }
-
-const pressButton = name =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 let runtime;
 

@@ -18,5 +18,4 @@ export async function renderChat(options) {
   return runtime;
 }
 
-export const getButton = name => screen.getByRole('button', { name });
 export const getInput = () => screen.getByLabelText('Message');

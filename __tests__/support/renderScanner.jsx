@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import { Button } from '../../src/components/common';
 import { ScannerScreen } from '../../src/screens/documents/scanner/ScannerScreen';
+import { pressButton } from './interactions';
 import { renderScreen } from './renderWithProviders';
-import { createScanRuntime, pressButton } from './scans';
+import { createScanRuntime } from './scans';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { addPage } from '../../src/store/scans/pageThunks';
 import { selectScan } from '../../src/store/scans/scansSlice';
 import { createTestRuntime } from './createTestRuntime';
@@ -24,5 +22,3 @@ export async function createScanRuntime({ pageCount = 0, ...options } = {}) {
   return { runtime, referralId, pages: getPages(runtime, referralId) };
 }
 
-export const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));

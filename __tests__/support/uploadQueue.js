@@ -12,9 +12,9 @@ import {
 } from './documents';
 
 /** Long enough for persistence, which yields to the event loop between rows. */
-export const SETTLE_MS = 200;
+const FLUSH_DURATION_MS = 200;
 
-export const settle = () => jest.advanceTimersByTimeAsync(SETTLE_MS);
+export const flushWrites = () => jest.advanceTimersByTimeAsync(FLUSH_DURATION_MS);
 
 /** Runs the upload queue on fake timers. Each upload stays in `requests` until the test answers it. */
 export function startTestQueue(runtime, referralId) {
@@ -22,31 +22,31 @@ export function startTestQueue(runtime, referralId) {
   const requests = deferTransfers(device, 'uploadFiles');
   const getLastRequest = () => requests[requests.length - 1];
 
-  async function respond(response) {
+  async function sendResponse(response) {
     getLastRequest().resolve(response);
-    await settle();
+    await flushWrites();
   }
 
   return {
     requests,
-    respond,
+    sendResponse,
     stop: combineCleanups([
       startAccessMonitor(runtime),
       startUploadQueue(runtime),
     ]),
     getUploads: () => selectUploads(store.getState()),
     getItems: () => selectReferralDocuments(store.getState(), referralId),
-    async add(overrides) {
+    async addUpload(overrides) {
       const clientId = await queueDocument(runtime, {
         referralId,
         ...overrides,
       });
-      await settle();
+      await flushWrites();
       return clientId;
     },
-    confirm(status = 201) {
+    confirmUpload(status = 201) {
       const { clientId } = getLastRequest().fields;
-      return respond(
+      return sendResponse(
         buildJsonResponse(status, buildDocument({ clientId, referralId })),
       );
     },

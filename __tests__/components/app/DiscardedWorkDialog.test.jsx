@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { DiscardedWorkDialog } from '../../../src/components/app/DiscardedWorkDialog';
 import { sendDraft } from '../../../src/store/chat/sendThunks';
@@ -9,13 +9,13 @@ import { expireSession } from '../../../src/store/session/endSessionThunks';
 import { relaunchRuntime, signIn } from '../../support/createTestRuntime';
 import { addScanPage } from '../../support/documents';
 import { buildId } from '../../support/factories';
+import { dispatchAction, pressButton } from '../../support/interactions';
 import { renderWithProviders } from '../../support/renderWithProviders';
-import { createScanRuntime, pressButton } from '../../support/scans';
+import { createScanRuntime } from '../../support/scans';
 
 let runtime;
 let referralId;
 
-const dispatch = action => act(async () => runtime.store.dispatch(action));
 const renderDialog = () =>
   renderWithProviders(<DiscardedWorkDialog />, runtime);
 const queryTitle = () => screen.queryByText("Some of your work wasn't sent");
@@ -31,18 +31,18 @@ beforeEach(async () => {
 test('shows nothing when the referral had no unsent work', async () => {
   await renderDialog();
 
-  await dispatch(refreshRecord(referralId));
+  await dispatchAction(runtime, refreshRecord(referralId));
 
   expect(queryTitle()).toBeNull();
 });
 
 test('counts the unsent messages and the draft', async () => {
-  await dispatch(draftChanged({ referralId, text: 'Orders are signed' }));
-  await dispatch(sendDraft(referralId));
-  await dispatch(draftChanged({ referralId, text: 'Also' }));
+  await dispatchAction(runtime, draftChanged({ referralId, text: 'Orders are signed' }));
+  await dispatchAction(runtime, sendDraft(referralId));
+  await dispatchAction(runtime, draftChanged({ referralId, text: 'Also' }));
   await renderDialog();
 
-  await dispatch(refreshRecord(referralId));
+  await dispatchAction(runtime, refreshRecord(referralId));
 
   expect(screen.getByText(/deleted 2 unsent messages/)).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ describe('with an unsaved scan', () => {
   ])('counts its pages after %s', async (_name, createThunk) => {
     await renderDialog();
 
-    await dispatch(createThunk());
+    await dispatchAction(runtime, createThunk());
 
     expect(screen.getByText(/deleted 1 unsaved scan page/)).toBeOnTheScreen();
   });
@@ -64,7 +64,7 @@ describe('with an unsaved scan', () => {
   test("deletes its files, and no other scan's", async () => {
     addScanPage(runtime, buildId());
 
-    await dispatch(refreshRecord(referralId));
+    await dispatchAction(runtime, refreshRecord(referralId));
 
     await waitFor(async () =>
       expect(await runtime.device.files.listFileNames()).toHaveLength(3),
@@ -72,17 +72,17 @@ describe('with an unsaved scan', () => {
   });
 
   test('notices access that ended while the session was expired', async () => {
-    await dispatch(expireSession());
+    await dispatchAction(runtime, expireSession());
     await signIn(runtime);
     await renderDialog();
 
-    await dispatch(syncOfflineCache());
+    await dispatchAction(runtime, syncOfflineCache());
 
     expect(queryTitle()).toBeOnTheScreen();
   });
 
   test('still shows after a relaunch', async () => {
-    await dispatch(refreshRecord(referralId));
+    await dispatchAction(runtime, refreshRecord(referralId));
     await runtime.flushStore();
     runtime = await relaunchRuntime(runtime);
 
@@ -92,7 +92,7 @@ describe('with an unsaved scan', () => {
   });
 
   test('OK closes it', async () => {
-    await dispatch(refreshRecord(referralId));
+    await dispatchAction(runtime, refreshRecord(referralId));
     await renderDialog();
 
     await pressButton('OK');

@@ -8,6 +8,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
 import { Button, Field, Sheet, Text } from '../../../src/components/common';
+import { pressButton } from '../../support/interactions';
 import { renderWithOverlays } from '../../support/renderWithOverlays';
 
 const Stack = createNativeStackNavigator();
@@ -29,10 +30,6 @@ function RowMenu() {
 
 function RouteName() {
   return <Text>{`Route: ${useRoute().name}`}</Text>;
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 async function openRowMenu() {

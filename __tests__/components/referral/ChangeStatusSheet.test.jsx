@@ -3,6 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { onlineChanged } from '../../../src/store/appStatusSlice';
 import { referralsReceived } from '../../../src/store/referrals/recordsSlice';
 import { buildRecord } from '../../support/factories';
+import { pressButton, pressRadio } from '../../support/interactions';
 import { IN_REVIEW, openRecord } from '../../support/referralDetail';
 
 const SCHEDULED = {
@@ -10,9 +11,6 @@ const SCHEDULED = {
   allowedStatuses: ['admitted', 'cancelled'],
 };
 
-const pressButton = name =>
-  userEvent.press(screen.getByRole('button', { name }));
-const pressRadio = name => userEvent.press(screen.getByRole('radio', { name }));
 const typeReason = text =>
   userEvent.paste(screen.getByLabelText('Reason'), text);
 

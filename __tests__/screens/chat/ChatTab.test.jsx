@@ -14,9 +14,9 @@ import {
   sendText,
 } from '../../support/chat';
 import { USER } from '../../support/factories';
-import { getButton, renderChat, renderChatTab } from '../../support/renderChat';
+import { getButton, pressButton } from '../../support/interactions';
+import { renderChat, renderChatTab } from '../../support/renderChat';
 
-const press = name => act(async () => fireEvent.press(getButton(name)));
 const openMenu = name =>
   act(async () => fireEvent(getButton(name), 'longPress'));
 
@@ -51,7 +51,7 @@ test('loads the thread on Retry', async () => {
   await renderChatTab(runtime);
   runtime.server.setResponse(LIST_ROUTE, { items: [buildMessage(1)] });
 
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(screen.getByText('Message 1')).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test('copies a message', async () => {
   const { device } = await renderChat();
   await openMenu(/Message 1/);
 
-  await press('Copy');
+  await pressButton('Copy');
 
   expect(device.controls.getClipboardText()).toBe('Message 1');
 });
@@ -107,7 +107,7 @@ test('says why a message was not sent', async () => {
 test('shows a retried message as sending', async () => {
   await renderFailedMessage();
 
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(screen.getByText('Sending…')).toBeOnTheScreen();
 });
@@ -116,7 +116,7 @@ test('deletes an unsent message', async () => {
   await renderFailedMessage();
   await openMenu(/Orders are signed/);
 
-  await press('Delete unsent message');
+  await pressButton('Delete unsent message');
 
   expect(screen.getByText('No messages yet')).toBeOnTheScreen();
 });

@@ -8,7 +8,8 @@ import {
 import { selectOutbox } from '../../../src/store/chat/unsentSlice';
 import { REFERRAL_ID } from '../../support/chat';
 import { buildId, buildMember, TEAMMATE, USER } from '../../support/factories';
-import { getButton, getInput, renderChat } from '../../support/renderChat';
+import { getButton, pressButton } from '../../support/interactions';
+import { getInput, renderChat } from '../../support/renderChat';
 
 // The Profiler reports a commit of any bubble, or of the list itself.
 const mockOnListRender = jest.fn();
@@ -26,13 +27,12 @@ jest.mock('../../../src/screens/chat/thread/MessageList', () => {
   };
 });
 
-const press = name => act(async () => fireEvent.press(getButton(name)));
 const getSentMessage = ({ store }) =>
   selectOutbox(store.getState(), REFERRAL_ID)[0];
 
 async function startReply() {
   await act(async () => fireEvent(getButton(/Message 1/), 'longPress'));
-  await press('Reply');
+  await pressButton('Reply');
 }
 
 test('typing re-renders no bubble', async () => {
@@ -50,7 +50,7 @@ test('clears the input on Send', async () => {
   await renderChat();
   fireEvent.changeText(getInput(), 'Orders are signed');
 
-  await press('Send');
+  await pressButton('Send');
 
   expect(getInput()).toHaveDisplayValue('');
 });
@@ -87,7 +87,7 @@ test("offers only the other active members of the referral's branch", async () =
     members: [USER, TEAMMATE, buildMember(otherBranch), buildMember(removed)],
   });
 
-  await press('Mention a teammate');
+  await pressButton('Mention a teammate');
 
   expect(screen.getByLabelText('Teammates to mention')).toHaveTextContent(
     `MBMarcus BellMarketer · ${TEAMMATE.email}`,
@@ -97,9 +97,9 @@ test("offers only the other active members of the referral's branch", async () =
 test('sends a picked mention', async () => {
   const runtime = await renderChat({ serverMessages: [] });
   await userEvent.type(getInput(), 'Thanks @be');
-  await press(/Marcus Bell/);
+  await pressButton(/Marcus Bell/);
 
-  await press('Send');
+  await pressButton('Send');
 
   expect(getSentMessage(runtime)).toMatchObject({
     text: 'Thanks @Marcus Bell',
@@ -112,7 +112,7 @@ test('sends a reply with its quote', async () => {
   await startReply();
   fireEvent.changeText(getInput(), 'On it');
 
-  await press('Send');
+  await pressButton('Send');
 
   expect(getButton('In reply to Marcus Bell: Message 1')).toBeOnTheScreen();
 });
@@ -121,9 +121,9 @@ test('sends no quote after Cancel reply', async () => {
   const runtime = await renderChat();
   await startReply();
   fireEvent.changeText(getInput(), 'On it');
-  await press('Cancel reply');
+  await pressButton('Cancel reply');
 
-  await press('Send');
+  await pressButton('Send');
 
   expect(getSentMessage(runtime).replyTo).toBeNull();
 });

@@ -1,10 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Button, View } from 'react-native';
 
 import { ChatTab } from '../../../src/screens/chat/ChatTab';
@@ -18,7 +13,8 @@ import {
   READ_ROUTE,
   REFERRAL_ID,
 } from '../../support/chat';
-import { getButton, renderChat } from '../../support/renderChat';
+import { dispatchAction, getButton } from '../../support/interactions';
+import { renderChat } from '../../support/renderChat';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
 const Stack = createNativeStackNavigator();
@@ -35,12 +31,10 @@ function ChatScreen({ navigation }) {
 const getUnreadCount = ({ store }) =>
   selectReferral(store.getState(), REFERRAL_ID).unreadCount;
 
-const dispatch = ({ store }, action) => act(async () => store.dispatch(action));
-
 function receiveMessage(runtime) {
   const message = buildMessage(runtime.serverMessages.length + 1);
   runtime.serverMessages.push(message);
-  return dispatch(runtime, receiveLiveMessage(message));
+  return dispatchAction(runtime, receiveLiveMessage(message));
 }
 
 test('marks an opened thread read', async () => {
@@ -65,7 +59,7 @@ test.each([
   ['in the app switcher', appStateChanged('inactive')],
 ])('leaves a message unread %s', async (_name, action) => {
   const runtime = await renderChat();
-  await dispatch(runtime, action);
+  await dispatchAction(runtime, action);
 
   await receiveMessage(runtime);
 
@@ -90,10 +84,10 @@ test('leaves a message unread under another screen', async () => {
 
 test('marks the thread read on unlocking', async () => {
   const runtime = await renderChat();
-  await dispatch(runtime, lockTimedOut());
+  await dispatchAction(runtime, lockTimedOut());
   await receiveMessage(runtime);
 
-  await dispatch(runtime, unlocked());
+  await dispatchAction(runtime, unlocked());
 
   expect(getUnreadCount(runtime)).toBe(0);
 });

@@ -15,6 +15,7 @@ import {
   queueDocument,
 } from '../../support/documents';
 import { buildId, buildRecord } from '../../support/factories';
+import { pressButton, pressRadio } from '../../support/interactions';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
 const referralId = buildId();
@@ -28,9 +29,6 @@ async function renderTab({ documents = [], isOnline = true, prepare } = {}) {
   return renderWithProviders(<DocumentsTab referralId={referralId} />, runtime);
 }
 
-const pressButton = name =>
-  userEvent.press(screen.getByRole('button', { name }));
-const pressRadio = name => userEvent.press(screen.getByRole('radio', { name }));
 const getUploads = () => selectUploads(runtime.store.getState());
 const listFileNames = () => runtime.device.files.listFileNames();
 

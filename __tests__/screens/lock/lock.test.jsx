@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { createTestDevice } from '../../../dev/device/createTestDevice';
@@ -12,10 +12,8 @@ import {
   signIn,
 } from '../../support/createTestRuntime';
 import { buildRecord } from '../../support/factories';
+import { dispatchAction } from '../../support/interactions';
 import { renderApp } from '../../support/renderWithProviders';
-
-const dispatchAction = ({ store }, action) =>
-  act(async () => store.dispatch(action));
 
 async function renderUnlockedApp() {
   const runtime = await createTestRuntime({ records: [buildRecord()] });

@@ -10,6 +10,7 @@ import { onlineChanged } from '../../../src/store/appStatusSlice';
 import { refreshNotifications } from '../../../src/store/notifications/notificationThunks';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { TEAMMATE } from '../../support/factories';
+import { getButton } from '../../support/interactions';
 import {
   buildNotification,
   buildReplyNotification,
@@ -23,7 +24,6 @@ import { renderScreen } from '../../support/renderWithProviders';
 let runtime;
 
 const renderTab = () => renderScreen(NotificationsScreen, runtime);
-const getButton = name => screen.getByRole('button', { name });
 const listCards = () => screen.getAllByRole('button', { name: /Vasquez/ });
 const fireListEvent = name =>
   act(async () => fireEvent(screen.getByTestId('notification-list'), name));

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
@@ -8,6 +8,7 @@ import {
   TEAMMATE,
   USER,
 } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import {
   buildChecklistItem,
   buildDeadline,
@@ -17,8 +18,6 @@ import {
   openRecord,
 } from '../../support/referralDetail';
 
-const pressButton = name =>
-  userEvent.press(screen.getByRole('button', { name }));
 const openReferral = (referral, options) =>
   openRecord(buildRecord({ referral }), options);
 

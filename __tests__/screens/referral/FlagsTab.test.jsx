@@ -1,10 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildRecord, USER } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { buildFlag, openRecord } from '../../support/referralDetail';
-
-const pressButton = name =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 /** The refetch after a change stays pending, so the tab shows only that change's response. */
 async function openFlags(flags, options) {

@@ -13,6 +13,7 @@ import {
 import { EMPTY_SEARCH } from '../../../src/utils/search/filters';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { buildId, buildPage } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderWithProviders';
 
 const FIRST = {
@@ -26,8 +27,6 @@ const SECOND = { ...FIRST, id: buildId(), name: 'Second', isDefault: false };
 let runtime;
 
 const getViews = () => selectSavedViews(runtime.store.getState());
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const moveSecondUp = () =>
   act(async () =>
     fireEvent(

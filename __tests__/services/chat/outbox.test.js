@@ -36,7 +36,7 @@ function startChat() {
   connectSocket(runtime);
 }
 
-async function send(text) {
+async function sendAndFlush(text) {
   sendText(runtime, text);
   await flushWrites();
 }
@@ -65,7 +65,7 @@ afterEach(() => {
 });
 
 test('sends the trimmed text with its mentions', async () => {
-  await send(' Thanks @Marcus Bell\n');
+  await sendAndFlush(' Thanks @Marcus Bell\n');
 
   expect(getFrames()).toEqual([
     {
@@ -80,7 +80,7 @@ test('sends the trimmed text with its mentions', async () => {
 });
 
 test('a lost acknowledgement and a resend give one message', async () => {
-  await send('Orders are signed');
+  await sendAndFlush('Orders are signed');
 
   await reconnectSocket();
   pushMessage(runtime, buildAcknowledged(1, getFrames()[1]));
@@ -91,7 +91,7 @@ test('a lost acknowledgement and a resend give one message', async () => {
 });
 
 test('takes a fetched page as the acknowledgement', async () => {
-  await send('Orders are signed');
+  await sendAndFlush('Orders are signed');
   runtime.serverMessages.push(buildAcknowledged(1, getFrames()[0]));
 
   await resolveWithTimers(runtime.store.dispatch(catchUpThread(REFERRAL_ID)));
@@ -100,7 +100,7 @@ test('takes a fetched page as the acknowledgement', async () => {
 });
 
 test('resends the same frame after an app kill, and restores no draft', async () => {
-  await send('Orders are signed');
+  await sendAndFlush('Orders are signed');
   const sentFrames = getFrames();
   stopServices();
 
@@ -113,7 +113,7 @@ test('resends the same frame after an app kill, and restores no draft', async ()
 });
 
 test('keeps an unsent message through session expiry', async () => {
-  await send('Orders are signed');
+  await sendAndFlush('Orders are signed');
 
   runtime.store.dispatch(sessionExpired());
 
@@ -121,7 +121,7 @@ test('keeps an unsent message through session expiry', async () => {
 });
 
 test('fails a message that is not acknowledged in time', async () => {
-  await send('Orders are signed');
+  await sendAndFlush('Orders are signed');
 
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
@@ -130,9 +130,9 @@ test('fails a message that is not acknowledged in time', async () => {
 
 test('sends timed-out and waiting messages in order on reconnect', async () => {
   runtime.socket.disconnect();
-  await send('First');
+  await sendAndFlush('First');
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
-  await send('Second');
+  await sendAndFlush('Second');
 
   await reconnectSocket();
 
@@ -140,7 +140,7 @@ test('sends timed-out and waiting messages in order on reconnect', async () => {
 });
 
 test('does not resend a refused message by itself', async () => {
-  await send('Orders are signed');
+  await sendAndFlush('Orders are signed');
   await refuseMessage('rate_limited');
 
   await reconnectSocket();
@@ -150,7 +150,7 @@ test('does not resend a refused message by itself', async () => {
 
 test('retries without the mention of a member who left', async () => {
   runtime.server.setResponse('GET /members', buildPage([USER]));
-  await send('Thanks @Marcus Bell');
+  await sendAndFlush('Thanks @Marcus Bell');
   await refuseMessage('invalid_mention');
 
   runtime.store.dispatch(retryMessage(getOutbox()[0]));
@@ -164,7 +164,7 @@ test('sends although the disk is full', async () => {
   runtime.flushStore = () => Promise.reject(new Error('ENOSPC'));
   startChat();
 
-  await send('Orders are signed');
+  await sendAndFlush('Orders are signed');
 
   expect(getFrames()).toHaveLength(1);
 });

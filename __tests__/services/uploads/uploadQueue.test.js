@@ -9,7 +9,7 @@ import {
 } from '../../support/createTestRuntime';
 import { buildDocument, buildJsonResponse } from '../../support/documents';
 import { buildRecord } from '../../support/factories';
-import { settle, startTestQueue } from '../../support/uploadQueue';
+import { flushWrites, startTestQueue } from '../../support/uploadQueue';
 
 const RECORD = buildRecord();
 const referralId = RECORD.referral.id;
@@ -23,7 +23,7 @@ async function killAndRelaunch() {
   queue.stop();
   runtime = await relaunchRuntime(runtime);
   queue = startTestQueue(runtime, referralId);
-  await settle();
+  await flushWrites();
 }
 
 beforeEach(async () => {
@@ -36,7 +36,7 @@ afterEach(() => queue.stop());
 
 describe('sending', () => {
   test('posts the fields without extending the session', async () => {
-    const clientId = await queue.add({ name: 'Órdenes' });
+    const clientId = await queue.addUpload({ name: 'Órdenes' });
 
     expect(queue.requests).toMatchObject([
       {
@@ -49,7 +49,7 @@ describe('sending', () => {
   });
 
   test("sends a scan's pages in order", async () => {
-    await queue.add({ pageCount: 2 });
+    await queue.addUpload({ pageCount: 2 });
 
     expect(queue.requests[0].parts).toMatchObject([
       { fieldName: 'pages', fileName: 'file-1' },
@@ -58,11 +58,11 @@ describe('sending', () => {
   });
 
   test('sends the second document after the first is confirmed', async () => {
-    await queue.add({ name: 'First' });
-    await queue.add({ name: 'Second' });
+    await queue.addUpload({ name: 'First' });
+    await queue.addUpload({ name: 'Second' });
     expect(queue.requests).toHaveLength(1);
 
-    await queue.confirm();
+    await queue.confirmUpload();
 
     expect(queue.requests[1].fields.name).toBe('Second');
   });
@@ -70,14 +70,14 @@ describe('sending', () => {
   test('sends nothing while offline', async () => {
     await queue.setOnline(false);
 
-    await queue.add();
+    await queue.addUpload();
 
     expect(queue.requests).toEqual([]);
   });
 
   test('sends at once on reconnect', async () => {
     await queue.setOnline(false);
-    await queue.add();
+    await queue.addUpload();
 
     await queue.setOnline(true);
 
@@ -85,7 +85,7 @@ describe('sending', () => {
   });
 
   test('removing an upload aborts its request', async () => {
-    const clientId = await queue.add();
+    const clientId = await queue.addUpload();
 
     await resolveWithTimers(runtime.store.dispatch(removeUpload(clientId)));
 
@@ -95,41 +95,41 @@ describe('sending', () => {
 
 describe('confirmation', () => {
   test('deletes the local copy only after the server confirms', async () => {
-    await queue.add();
+    await queue.addUpload();
     expect(await listFileNames()).toHaveLength(1);
 
-    await queue.confirm();
+    await queue.confirmUpload();
 
     expect(await listFileNames()).toEqual([]);
   });
 
   test("keeps the local copy if the entry's removal cannot be written", async () => {
-    await queue.add();
+    await queue.addUpload();
     // redux-persist logs the failed write.
     jest.spyOn(console, 'error').mockImplementation(() => {});
     jest
       .spyOn(runtime.keyValueStore, 'removeMany')
       .mockRejectedValue(new Error('Disk full'));
 
-    await queue.confirm();
+    await queue.confirmUpload();
 
     expect(await listFileNames()).toHaveLength(1);
   });
 
   test("does not take a proxy's 200 page as confirmation", async () => {
-    await queue.add();
+    await queue.addUpload();
 
-    await queue.respond({ status: 200, body: '<html>Guest Wi-Fi</html>' });
+    await queue.sendResponse({ status: 200, body: '<html>Guest Wi-Fi</html>' });
 
     expect(queue.getItems()).toMatchObject([{ uploadState: 'queued' }]);
   });
 
   test('lists the document once in every state from queued to uploaded', async () => {
-    await queue.add();
+    await queue.addUpload();
     const itemCounts = new Set();
     runtime.store.subscribe(() => itemCounts.add(queue.getItems().length));
 
-    await queue.confirm();
+    await queue.confirmUpload();
 
     expect([...itemCounts]).toEqual([1]);
     expect(queue.getItems()).toMatchObject([{ uploadState: 'uploaded' }]);
@@ -138,18 +138,18 @@ describe('confirmation', () => {
 
 describe('a lost response', () => {
   test('repeats the request with the same clientId', async () => {
-    const clientId = await queue.add();
+    const clientId = await queue.addUpload();
     await queue.dropConnection();
     await jest.advanceTimersByTimeAsync(5_000);
 
-    await queue.confirm(200);
+    await queue.confirmUpload(200);
 
     expect(queue.requests[1].fields.clientId).toBe(clientId);
     expect(queue.getItems()).toMatchObject([{ uploadState: 'uploaded' }]);
   });
 
   test('needs no second request once the record lists the document', async () => {
-    const clientId = await queue.add();
+    const clientId = await queue.addUpload();
     await queue.dropConnection();
 
     const documents = [buildDocument({ clientId, referralId })];
@@ -163,7 +163,7 @@ describe('a lost response', () => {
 
 describe('an app kill', () => {
   test('mid-upload sends the same document again', async () => {
-    const clientId = await queue.add();
+    const clientId = await queue.addUpload();
     queue.requests[0].onProgress({ loadedBytes: 500, totalBytes: 1000 });
 
     await killAndRelaunch();
@@ -172,9 +172,9 @@ describe('an app kill', () => {
   });
 
   test('keeps the attempt count', async () => {
-    await queue.add();
+    await queue.addUpload();
     await queue.dropConnection();
-    await settle();
+    await flushWrites();
 
     await killAndRelaunch();
 
@@ -182,8 +182,8 @@ describe('an app kill', () => {
   });
 
   test('after confirmation sends nothing', async () => {
-    await queue.add();
-    await queue.confirm();
+    await queue.addUpload();
+    await queue.confirmUpload();
 
     await killAndRelaunch();
 
@@ -195,9 +195,9 @@ describe('the end of a session', () => {
   const EXPIRED = buildJsonResponse(401, { code: 'session_expired' });
 
   test('a 401 pauses the queue without consuming an attempt', async () => {
-    await queue.add();
+    await queue.addUpload();
 
-    await queue.respond(EXPIRED);
+    await queue.sendResponse(EXPIRED);
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(queue.requests).toHaveLength(1);
@@ -205,8 +205,8 @@ describe('the end of a session', () => {
   });
 
   test('the upload resumes after the same user signs in', async () => {
-    const clientId = await queue.add();
-    await queue.respond(EXPIRED);
+    const clientId = await queue.addUpload();
+    await queue.sendResponse(EXPIRED);
 
     await signIn(runtime);
     await killAndRelaunch();
@@ -215,16 +215,16 @@ describe('the end of a session', () => {
   });
 
   test('a 403 access_ended wipes the queue and its files', async () => {
-    await queue.add();
+    await queue.addUpload();
 
-    await queue.respond(buildJsonResponse(403, { code: 'access_ended' }));
+    await queue.sendResponse(buildJsonResponse(403, { code: 'access_ended' }));
 
     expect(queue.getUploads()).toEqual([]);
     expect(await listFileNames()).toEqual([]);
   });
 
   test('signing out aborts the upload in flight', async () => {
-    await queue.add();
+    await queue.addUpload();
 
     await resolveWithTimers(runtime.store.dispatch(signOut()));
 

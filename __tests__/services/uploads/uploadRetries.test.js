@@ -7,7 +7,7 @@ import { uploadRetried } from '../../../src/store/uploads/uploadQueueSlice';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { buildJsonResponse } from '../../support/documents';
 import { buildRecord } from '../../support/factories';
-import { settle, startTestQueue } from '../../support/uploadQueue';
+import { flushWrites, startTestQueue } from '../../support/uploadQueue';
 
 const RECORD = buildRecord();
 
@@ -29,7 +29,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   runtime = await createTestRuntime({ records: [RECORD] });
   queue = startTestQueue(runtime, RECORD.referral.id);
-  clientId = await queue.add();
+  clientId = await queue.addUpload();
 });
 
 afterEach(() => queue.stop());
@@ -62,7 +62,7 @@ describe('backoff', () => {
     await failAttempts(20);
 
     runtime.store.dispatch(uploadRetried(clientId));
-    await settle();
+    await flushWrites();
 
     expect(queue.requests).toHaveLength(21);
     expect(getUpload().attemptCount).toBe(0);
@@ -82,7 +82,7 @@ describe('backoff', () => {
     runtime.store.dispatch(appStateChanged('background'));
 
     runtime.store.dispatch(appStateChanged('active'));
-    await settle();
+    await flushWrites();
 
     expect(queue.requests).toHaveLength(2);
   });
@@ -98,7 +98,7 @@ describe('backoff', () => {
   test('a waiting upload does not block the next one', async () => {
     await queue.dropConnection();
 
-    await queue.add({ name: 'Second' });
+    await queue.addUpload({ name: 'Second' });
 
     expect(queue.requests[1].fields.name).toBe('Second');
   });
@@ -146,26 +146,26 @@ describe('refusals', () => {
     [422, { code: 'validation_error' }, 'upload_refused'],
     [404, { code: 'not_found' }, 'referral_unavailable'],
   ])('%i %j fails at once as %s', async (status, data, expectedCode) => {
-    await queue.respond(buildJsonResponse(status, data));
+    await queue.sendResponse(buildJsonResponse(status, data));
 
     expect(getUpload().failureCode).toBe(expectedCode);
   });
 
   test.each([408, 429, 500, 503])('%i is retried', async status => {
-    await queue.respond({ status, body: '' });
+    await queue.sendResponse({ status, body: '' });
     await jest.advanceTimersByTimeAsync(5_000);
 
     expect(queue.requests).toHaveLength(2);
   });
 
   test('a refused file stays on the phone', async () => {
-    await queue.respond({ status: 415, body: '' });
+    await queue.sendResponse({ status: 415, body: '' });
 
     expect(await runtime.device.files.listFileNames()).toHaveLength(1);
   });
 
   test('a reconnect does not resend a refused file', async () => {
-    await queue.respond({ status: 415, body: '' });
+    await queue.sendResponse({ status: 415, body: '' });
 
     await queue.setOnline(false);
     await queue.setOnline(true);

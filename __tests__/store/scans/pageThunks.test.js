@@ -37,13 +37,13 @@ beforeEach(async () => {
   ({ runtime, referralId, pages } = await createScanRuntime({ pageCount: 2 }));
 });
 
-const dispatch = action => runtime.store.dispatch(action);
+const dispatchThunk = action => runtime.store.dispatch(action);
 const listFileNames = () => runtime.device.files.listFileNames();
 const getFirstPage = () => getPages(runtime, referralId)[0];
 
 /** A capture during which `action` is dispatched. */
 const createInterruptedCapture = action => async () => {
-  await dispatch(action);
+  await dispatchThunk(action);
   return runtime.device.controls.addFile();
 };
 
@@ -52,45 +52,45 @@ test('pages survive an app kill', async () => {
 });
 
 test('pages survive session expiry', async () => {
-  await dispatch(expireSession());
+  await dispatchThunk(expireSession());
   await signIn(runtime);
 
   expect(getPages(runtime, referralId)).toEqual(pages);
 });
 
 test('a sign-in by someone else deletes the pages', async () => {
-  await dispatch(expireSession());
+  await dispatchThunk(expireSession());
   await signIn(runtime, TEAMMATE);
 
   expect(getPages(runtime, referralId)).toEqual([]);
 });
 
 test('losing access to the referral drops its pages', () => {
-  dispatch(referralsRemoved([referralId]));
+  dispatchThunk(referralsRemoved([referralId]));
 
   expect(getPages(runtime, referralId)).toEqual([]);
 });
 
 test('a sync keeps the pages of a referral that is too old for the offline cache', async () => {
   const oldReferralId = buildId();
-  dispatch(markReferralOpened(oldReferralId));
-  await dispatch(addPage(oldReferralId, createCapture(runtime)));
+  dispatchThunk(markReferralOpened(oldReferralId));
+  await dispatchThunk(addPage(oldReferralId, createCapture(runtime)));
   runtime.server.setResponse('GET /offline-snapshot', { items: [] });
 
-  await dispatch(syncOfflineCache());
+  await dispatchThunk(syncOfflineCache());
 
   expect(getPages(runtime, oldReferralId)).toHaveLength(1);
 });
 
 test('each referral has its own scan', async () => {
-  await dispatch(addPage(buildId(), createCapture(runtime)));
+  await dispatchThunk(addPage(buildId(), createCapture(runtime)));
 
   expect(getPages(runtime, referralId)).toEqual(pages);
 });
 
 test('a page past the limit is refused and deleted', async () => {
   for (let count = pages.length; count <= MAX_SCAN_PAGES; count += 1) {
-    await dispatch(addPage(referralId, createCapture(runtime)));
+    await dispatchThunk(addPage(referralId, createCapture(runtime)));
   }
 
   expect(getPages(runtime, referralId)).toHaveLength(MAX_SCAN_PAGES);
@@ -113,7 +113,7 @@ test.each([
 ])(
   '%s leaves exactly the files that the pages use',
   async (_name, createThunk) => {
-    await dispatch(createThunk());
+    await dispatchThunk(createThunk());
 
     expect(new Set(await listFileNames())).toEqual(
       new Set(selectScanFileNames(runtime.store.getState())),
@@ -125,14 +125,14 @@ test.each([
   ['a sign-out', () => signOut()],
   ['a discard', () => discardScan(referralId)],
 ])('a photo that finishes after %s is deleted', async (_name, createAction) => {
-  await dispatch(addPage(referralId, createInterruptedCapture(createAction())));
+  await dispatchThunk(addPage(referralId, createInterruptedCapture(createAction())));
 
   expect(await listFileNames()).toEqual([]);
 });
 
 test('a crop can be undone, because it keeps the photo', async () => {
-  await dispatch(cropPage(referralId, pages[0], TOP_HALF));
-  await dispatch(cropPage(referralId, getFirstPage(), FULL_CROP));
+  await dispatchThunk(cropPage(referralId, pages[0], TOP_HALF));
+  await dispatchThunk(cropPage(referralId, getFirstPage(), FULL_CROP));
 
   expect(getFirstPage().output).toMatchObject({ width: 1650, height: 2200 });
 });
@@ -140,7 +140,7 @@ test('a crop can be undone, because it keeps the photo', async () => {
 test('a retake keeps the position of the page', async () => {
   const fileName = runtime.device.controls.addFile();
 
-  await dispatch(retakePage(referralId, pages[0].id, async () => fileName));
+  await dispatchThunk(retakePage(referralId, pages[0].id, async () => fileName));
 
   expect(getPages(runtime, referralId)).toMatchObject([
     { source: { fileName } },
@@ -154,7 +154,7 @@ test('a retake that fails keeps the old page and no new file', async () => {
     .mockRejectedValue(new Error('ENOSPC'));
 
   await expect(
-    dispatch(retakePage(referralId, pages[0].id, createCapture(runtime))),
+    dispatchThunk(retakePage(referralId, pages[0].id, createCapture(runtime))),
   ).rejects.toThrow('ENOSPC');
 
   expect(getPages(runtime, referralId)).toEqual(pages);
@@ -167,7 +167,7 @@ test('an edit that cannot be stored keeps the files of the stored page', async (
     .spyOn(runtime.keyValueStore, 'setMany')
     .mockRejectedValue(new Error('ENOSPC'));
 
-  await expect(dispatch(rotatePage(referralId, pages[0]))).rejects.toThrow(
+  await expect(dispatchThunk(rotatePage(referralId, pages[0]))).rejects.toThrow(
     'ENOSPC',
   );
 

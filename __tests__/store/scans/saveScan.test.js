@@ -26,7 +26,7 @@ beforeEach(async () => {
   await runtime.flushStore();
 });
 
-const save = () => runtime.store.dispatch(saveScan(referralId));
+const dispatchSave = () => runtime.store.dispatch(saveScan(referralId));
 const getUploads = () => selectUploads(runtime.store.getState());
 
 /** Returns a list that receives the stored rows as they are before each write. */
@@ -59,7 +59,7 @@ async function countCopiesAfterLaunch(storedRows) {
 test('queues the pages in their order, with the type and name', async () => {
   runtime.store.dispatch(pageMoved({ referralId, from: 1, to: 0 }));
 
-  await save();
+  await dispatchSave();
 
   expect(getUploads()).toMatchObject([
     {
@@ -76,7 +76,7 @@ test('queues the pages in their order, with the type and name', async () => {
 });
 
 test('keeps only the files that the upload needs', async () => {
-  await save();
+  await dispatchSave();
 
   expect(await runtime.device.files.listFileNames()).toEqual(
     pages.map(page => page.output.fileName),
@@ -84,7 +84,7 @@ test('keeps only the files that the upload needs', async () => {
 });
 
 test('two simultaneous saves queue one upload', async () => {
-  await Promise.all([save(), save()]);
+  await Promise.all([dispatchSave(), dispatchSave()]);
 
   expect(getUploads()).toHaveLength(1);
 });
@@ -95,7 +95,7 @@ test('a save that cannot be stored keeps the scan', async () => {
     .spyOn(runtime.keyValueStore, 'setMany')
     .mockRejectedValue(new Error('ENOSPC'));
 
-  await expect(save()).rejects.toMatchObject({
+  await expect(dispatchSave()).rejects.toMatchObject({
     code: 'phone_storage_unavailable',
   });
 
@@ -105,7 +105,7 @@ test('a save that cannot be stored keeps the scan', async () => {
 
 test('an app kill before any write of a save leaves exactly one copy', async () => {
   const snapshots = recordStoredRows(runtime.keyValueStore);
-  await save();
+  await dispatchSave();
 
   const copyCounts = await Promise.all(snapshots.map(countCopiesAfterLaunch));
 
@@ -116,7 +116,7 @@ test('an app kill before any write of a save leaves exactly one copy', async () 
 });
 
 test('a saved scan does not return after an app kill', async () => {
-  await save();
+  await dispatchSave();
 
   expect(getPages(await relaunchRuntime(runtime), referralId)).toEqual([]);
 });

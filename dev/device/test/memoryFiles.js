@@ -1,6 +1,6 @@
 import { limitImageSize } from '../../../src/device/imageSize';
 
-export const JPEG_BYTES = [0xff, 0xd8, 0xff, 0xe0];
+const JPEG_BYTES = [0xff, 0xd8, 0xff, 0xe0];
 
 async function rejectTransfer({ url }) {
   throw new Error(`No response is set for url=${url}`);

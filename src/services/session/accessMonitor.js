@@ -10,7 +10,7 @@ import { selectSessionStatus } from '../../store/session/sessionSlice';
 import { combineCleanups } from '../../utils/combineCleanups';
 import { CLOSE_ACCESS_ENDED, CLOSE_SESSION_EXPIRED } from '../socket';
 
-export const EXPIRED_TOKEN_CHECK_INTERVAL_MS = 5 * 60_000;
+const EXPIRED_TOKEN_CHECK_INTERVAL_MS = 5 * 60_000;
 
 const selectCanCheckExpiredToken = state =>
   selectSessionStatus(state) === 'expired' &&

@@ -16,8 +16,8 @@ import {
 import { combineCleanups } from '../../utils/combineCleanups';
 import { createSessionClock } from './sessionClock';
 
-export const BACKGROUND_LOCK_TIMEOUT_MS = 5 * 60_000;
-export const ACTIVITY_REPORT_INTERVAL_MS = 60_000;
+const BACKGROUND_LOCK_TIMEOUT_MS = 5 * 60_000;
+const ACTIVITY_REPORT_INTERVAL_MS = 60_000;
 const CHECK_INTERVAL_MS = 1_000;
 /** `lastActiveAt` is persisted, so not every touch updates it. */
 const ACTIVITY_RESOLUTION_MS = 5_000;

@@ -6,13 +6,13 @@
  * @property {number | null} syncedSequence Where catch-up resumes. Null until the first page arrives.
  */
 
-export const MAX_STORED_MESSAGE_COUNT = 50;
+const MAX_STORED_MESSAGE_COUNT = 50;
 export const MAX_STORED_JSON_LENGTH = 50_000;
 
 /** @type {Thread} */
 export const UNLOADED_THREAD = { messages: [], syncedSequence: null };
 
-export const getLastSequence = messages =>
+const getLastSequence = messages =>
   messages[messages.length - 1]?.sequence ?? 0;
 
 export const isThreadLoaded = thread => thread.syncedSequence !== null;

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { pressButton } from '../../../support/interactions';
 import { renderScanner } from '../../../support/renderScanner';
-import { pressButton } from '../../../support/scans';
 
 let listeners;
 

@@ -4,8 +4,8 @@ import { createTestDevice } from '../../../../dev/device/createTestDevice';
 import { appStateChanged } from '../../../../src/store/appStatusSlice';
 import { lockTimedOut } from '../../../../src/store/lockSlice';
 import { MAX_SCAN_PAGES } from '../../../../src/store/scans/scansSlice';
+import { pressButton } from '../../../support/interactions';
 import { renderScanner } from '../../../support/renderScanner';
-import { pressButton } from '../../../support/scans';
 
 const findCamera = () => screen.findByTestId('camera-view');
 const getShutter = () => screen.getByRole('button', { name: 'Take photo' });

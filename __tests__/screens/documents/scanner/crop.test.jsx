@@ -5,8 +5,9 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 
 import { FULL_CROP } from '../../../../src/utils/cropGeometry';
+import { pressButton } from '../../../support/interactions';
 import { renderScanner } from '../../../support/renderScanner';
-import { getPages, pressButton } from '../../../support/scans';
+import { getPages } from '../../../support/scans';
 
 // Shows an upright photo at 300 by 400.
 const FRAME_LAYOUT = { width: 376, height: 600 };

@@ -8,8 +8,9 @@ import {
 
 import { referralsRemoved } from '../../../../src/store/referrals/recordsSlice';
 import { selectUploads } from '../../../../src/store/uploads/uploadSelectors';
+import { pressButton } from '../../../support/interactions';
 import { renderScanner } from '../../../support/renderScanner';
-import { getPages, pressButton } from '../../../support/scans';
+import { getPages } from '../../../support/scans';
 
 const findHeading = name => screen.findByRole('heading', { name });
 const findPreviousScreen = () => screen.findByRole('button', { name: 'Scan' });

@@ -5,7 +5,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useIsOnScreen } from '../../../hooks/useIsOnScreen';
 import { fetchThroughMessage } from '../../../store/chat/threadThunks';
 
-export const HIGHLIGHT_DURATION_MS = 3_000;
+const HIGHLIGHT_DURATION_MS = 3_000;
 
 /**
  * `jumpToMessage(id)` fetches as many pages as it takes, then sets `highlight` to `{id}` for a few
