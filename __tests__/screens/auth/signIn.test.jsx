@@ -83,3 +83,19 @@ test('a resend accepts input again after the code expired', async () => {
 
   expect(getCodeField()).toBeEnabled();
 });
+
+describe('the resend timer', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    [59, 0],
+    [61, 1],
+  ])('after %i s offers %i Resend buttons', async (seconds, buttonCount) => {
+    await submitEmail(USER.email);
+
+    await act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+
+    expect(screen.queryAllByRole('button', { name: 'Resend code' })).toHaveLength(buttonCount);
+  });
+});

@@ -130,6 +130,15 @@ describe('attaching', () => {
     ]);
   });
 
+  test('Photo opens the photo picker', async () => {
+    await renderTab();
+    const pickPhotos = jest.spyOn(runtime.device.pickers, 'pickPhotos');
+
+    await pressButton('Photo');
+
+    expect(pickPhotos).toHaveBeenCalledTimes(1);
+  });
+
   test('queues each of several files under its typed name', async () => {
     await pickFiles({}, {});
 

@@ -14,6 +14,7 @@ import { InboxScreen } from '../../../src/screens/inbox/InboxScreen';
 import { recordsReceived } from '../../../src/store/referrals/recordsSlice';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import { buildPage, buildRecord, USER } from '../../support/factories';
+import { pressButton, pressRadio } from '../../support/interactions';
 import { renderScreen } from '../../support/renderWithProviders';
 
 const SEARCH_ROUTE = 'POST /referrals/search';
@@ -139,6 +140,28 @@ test('the left-swipe menu is disabled with a reason while offline', async () => 
       disabled: true,
     }),
   ).toHaveLength(3);
+});
+
+test('Flag in the left-swipe menu adds a flag', async () => {
+  const { referral, server } = await renderInbox();
+  await swipeRow(referral, -SWIPE_THRESHOLD);
+
+  await pressButton('Flag');
+  await pressRadio('Clinical');
+  await pressButton('Save');
+
+  expect(server.getRequests(`POST /referrals/${referral.id}/flags`)).toMatchObject([
+    { body: { kind: 'clinical' } },
+  ]);
+});
+
+test('a slow status change shows a spinner', async () => {
+  const { referral, server } = await renderInbox();
+  server.deferResponse(`POST /referrals/${referral.id}/status`);
+
+  await swipeRow(referral, SWIPE_THRESHOLD);
+
+  expect(screen.getByLabelText('Saving')).toBeOnTheScreen();
 });
 
 test('the Mine chip searches for the user', async () => {

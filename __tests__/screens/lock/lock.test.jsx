@@ -4,6 +4,7 @@ import { BackHandler } from 'react-native';
 import { createTestDevice } from '../../../dev/device/createTestDevice';
 import { appStateChanged } from '../../../src/store/appStatusSlice';
 import { lockedManually } from '../../../src/store/lockSlice';
+import { expireSession } from '../../../src/store/session/endSessionThunks';
 import { expiryWarningChanged } from '../../../src/store/session/sessionSlice';
 import {
   createTestRuntime,
@@ -42,6 +43,17 @@ test.each([
   await renderApp(runtime);
 
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('a second sign-in skips the setup and opens the Inbox', async () => {
+  const runtime = await createTestRuntime();
+  await runtime.store.dispatch(expireSession());
+  runtime.device.controls.configure({ biometricResult: false });
+  await signIn(runtime);
+
+  await renderApp(runtime);
+
+  expect(screen.getByRole('tab', { name: 'Inbox' })).toBeSelected();
 });
 
 test('a launch renders no data until it is unlocked', async () => {

@@ -23,6 +23,20 @@ const openReferral = (referral, options) =>
 
 afterEach(() => jest.restoreAllMocks());
 
+test.each([
+  ['birth date', {}, 'Mar 9, 1941'],
+  ['address', { patientAddress: '12 Alder Court' }, '12 Alder Court'],
+  ['source facility', {}, 'Lakeside Rehab'],
+  ['ordering physician', {}, 'Dr. Anita Rao'],
+  ['diagnosis', {}, 'Heart failure, unspecified'],
+  ['requested start', { requestedStart: '2026-03-05' }, 'Mar 5, 2026'],
+  ['assignee', { assigneeId: TEAMMATE.id }, TEAMMATE.displayName],
+])('shows the %s', async (_name, referral, expectedText) => {
+  await openReferral(referral);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('timing', () => {
   beforeEach(() => {
     jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2026-03-02T15:45:00Z'));

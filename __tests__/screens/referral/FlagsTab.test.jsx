@@ -20,6 +20,12 @@ async function fillFlag(note) {
   await userEvent.paste(screen.getByLabelText('Note'), note);
 }
 
+test('says when there are no flags', async () => {
+  await openFlags([]);
+
+  expect(screen.getByText('No flags')).toBeOnTheScreen();
+});
+
 test('lists an added flag', async () => {
   const { server, path, referralId } = await openFlags([]);
   server.setResponse(`POST ${path}/flags`, ({ body }) =>
