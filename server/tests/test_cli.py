@@ -14,7 +14,7 @@ from tests.support.paths import SERVER_DIRECTORY
 
 @pytest.fixture
 def run_command(database_url, session_factory):
-    async def run(*arguments, database_url=database_url):
+    async def _run_command(*arguments, database_url=database_url):
         return await asyncio.to_thread(
             subprocess.run,
             [sys.executable, "-m", "porchlight", *arguments],
@@ -24,7 +24,7 @@ def run_command(database_url, session_factory):
             text=True,
         )
 
-    return run
+    return _run_command
 
 
 async def test_create_agency_prints_a_working_key(run_command, create_client):

@@ -41,11 +41,11 @@ async def single_connection_factory(database_url, monkeypatch):
 async def run_with_short_timeout(database_url):
     engine = create_engine(database_url, query_timeout_seconds=1)
 
-    async def run(statement):
+    async def _run_with_short_timeout(statement):
         async with open_transaction(create_session_factory(engine)) as db:
             await asyncio.wait_for(db.execute(statement), HANG_TIMEOUT_SECONDS)
 
-    yield run
+    yield _run_with_short_timeout
     await engine.dispose()
 
 

@@ -15,14 +15,14 @@ PATH = "/platform/audit-events"
 def record_read(db, agency, advance_clock):
     """Commit an event, a second after the previous one, and return its resource ID."""
 
-    async def record(**columns):
+    async def _record_read(**columns):
         advance_clock(seconds=1)
         columns = {"agency_id": agency.id, "resource_id": uuid4()} | columns
         await record_audit_event(db, action=AuditAction.REFERRAL_READ, **columns)
         await db.commit()
         return str(columns["resource_id"])
 
-    return record
+    return _record_read
 
 
 def list_resource_ids(response):

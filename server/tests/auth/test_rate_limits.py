@@ -9,13 +9,13 @@ from porchlight.rate_limits import RateLimitCounter
 
 @pytest.fixture
 def enter_wrong_codes(flow, advance_clock):
-    async def enter(*counts_per_code):
+    async def _enter_wrong_codes(*counts_per_code):
         for count in counts_per_code:
             await flow.request_code()
             await flow.verify_wrong_code(count=count)
             advance_clock(seconds=60)
 
-    return enter
+    return _enter_wrong_codes
 
 
 @pytest.fixture

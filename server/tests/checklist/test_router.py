@@ -3,11 +3,11 @@ import pytest
 
 @pytest.fixture
 def put_override(client, referral):
-    async def put(override, key="face_to_face"):
+    async def _put_override(override, key="face_to_face"):
         path = f"/referrals/{referral.id}/checklist/{key}"
         return await client.put(path, json={"override": override})
 
-    return put
+    return _put_override
 
 
 async def test_referral_data_completes_items(put_referral, put_eligibility, add_document, get_json):

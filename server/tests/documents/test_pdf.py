@@ -11,12 +11,12 @@ from tests.documents.files import build_pdf, decode_image
 
 @pytest.fixture
 def inspect_content(tmp_path):
-    def inspect(content):
+    def _inspect_content(content):
         path = tmp_path / "document"
         path.write_bytes(content)
         return inspect_pdf(path)
 
-    return inspect
+    return _inspect_content
 
 
 @pytest.mark.parametrize(

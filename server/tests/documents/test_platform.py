@@ -12,12 +12,12 @@ def platform_url(referral):
 
 @pytest.fixture
 def post_file(platform_client, platform_url):
-    async def post(content, **fields):
+    async def _post_file(content, **fields):
         return await platform_client.post(
             platform_url, data={"type": "other"} | fields, files={"file": ("Fax 7", content)}
         )
 
-    return post
+    return _post_file
 
 
 async def test_document_has_the_file_name_and_no_uploader(post_file):

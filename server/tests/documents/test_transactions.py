@@ -32,11 +32,11 @@ async def unacknowledged_upload(upload_file, settings, monkeypatch):
 
 @pytest.fixture
 def run_cleanup(db, settings):
-    async def run(*, delay=PENDING_FILE_TIMEOUT + timedelta(minutes=1)):
+    async def _run_cleanup(*, delay=PENDING_FILE_TIMEOUT + timedelta(minutes=1)):
         with time_machine.travel(get_current_time() + delay):
             await delete_abandoned_files(db, media_directory=settings.media_directory)
 
-    return run
+    return _run_cleanup
 
 
 async def test_unacknowledged_commit_keeps_the_file(unacknowledged_upload, settings, fetch_all):

@@ -31,7 +31,7 @@ def upload_request(client, documents_url):
 def send_in_halves(client, upload_request):
     """Send `upload_request`, and await `between_halves` while the server is reading it."""
 
-    async def send(between_halves):
+    async def _send_in_halves(between_halves):
         async def generate_body():
             middle = len(upload_request.content) // 2
             yield upload_request.content[:middle]
@@ -42,7 +42,7 @@ def send_in_halves(client, upload_request):
             upload_request.url, headers=upload_request.headers, content=generate_body()
         )
 
-    return send
+    return _send_in_halves
 
 
 async def test_retry_after_a_lost_response_returns_the_same_document(client, upload_request):

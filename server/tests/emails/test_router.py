@@ -15,7 +15,7 @@ from tests.emails.messages import build_forward, build_message
 
 @pytest.fixture
 def post_email(platform_client, referral):
-    async def post(message, direction="in"):
+    async def _post_email(message, direction="in"):
         return await platform_client.post(
             f"/platform/referrals/{referral.external_id}/emails",
             params={"direction": direction},
@@ -23,19 +23,19 @@ def post_email(platform_client, referral):
             content=bytes(message),
         )
 
-    return post
+    return _post_email
 
 
 @pytest.fixture
 def fetch_attachments(client, referral):
     """Return the name and page count of each document that the email refers to."""
 
-    async def fetch(response):
+    async def _fetch_attachments(response):
         page = (await client.get(f"/referrals/{referral.id}/documents")).json()
         documents = {item["id"]: (item["name"], item["pages"]) for item in page["items"]}
         return [documents[document_id] for document_id in response.json()["attachmentDocIds"]]
 
-    return fetch
+    return _fetch_attachments
 
 
 async def test_posted_email_is_returned(post_email, referral):

@@ -7,10 +7,10 @@ FLAG_BODY = {"kind": "missing_docs", "note": "No signed orders"}
 
 @pytest.fixture
 def post_flag(client, referral):
-    async def post(**fields):
+    async def _post_flag(**fields):
         return await client.post(f"/referrals/{referral.id}/flags", json=FLAG_BODY | fields)
 
-    return post
+    return _post_flag
 
 
 @pytest.fixture

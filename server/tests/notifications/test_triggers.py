@@ -12,10 +12,10 @@ from porchlight.notifications.triggers import notify_new_referral, notify_status
 def fetch_notified(fetch_all):
     """Return `(user_id, kind)` for every notification."""
 
-    async def fetch():
+    async def _fetch_notified():
         return sorted((row.user_id, row.kind) for row in await fetch_all(select(Notification)))
 
-    return fetch
+    return _fetch_notified
 
 
 async def test_new_referral_notifies_the_active_members_of_its_branch(

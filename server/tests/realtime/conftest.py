@@ -8,7 +8,7 @@ from porchlight.realtime.listener import APPLICATION_NAME
 
 
 @pytest.fixture
-def publish(session_factory):
+def commit_event(session_factory):
     async def publish_and_commit(event):
         async with session_factory.begin() as db:
             await publish_event(db, event)
@@ -20,7 +20,7 @@ def publish(session_factory):
 async def cut_listeners(app, engine):
     """Terminate the LISTEN connections of this database."""
 
-    async def terminate():
+    async def _cut_listeners():
         async with engine.begin() as connection:
             await connection.execute(
                 text(
@@ -30,5 +30,5 @@ async def cut_listeners(app, engine):
                 {"name": APPLICATION_NAME},
             )
 
-    yield terminate
+    yield _cut_listeners
     await asyncio.wait_for(app.state.hub.listening.wait(), 20)

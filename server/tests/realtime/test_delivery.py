@@ -26,19 +26,19 @@ def build_change(referral, **fields):
 
 
 @pytest.fixture
-def collect_frames(publish):
+def collect_frames(commit_event):
     """Return what `socket` has received up to a marker event that follows every earlier one."""
 
-    async def collect(socket, user):
+    async def _collect_frames(socket, user):
         frames = []
         # The first marker can share a batch with earlier events, and precede their frames.
         for _ in range(2):
-            await publish(MemberChanged(user_id=user.id))
+            await commit_event(MemberChanged(user_id=user.id))
             while (frame := await socket.receive())["type"] != "resync":
                 frames.append(frame)
         return frames
 
-    return collect
+    return _collect_frames
 
 
 async def test_teammate_receives_the_message(socket, teammate_socket, referral):
@@ -84,48 +84,48 @@ async def test_member_who_lost_the_branch_receives_nothing(
     referral,
     create_notification,
     update_row,
-    publish,
+    commit_event,
     collect_frames,
 ):
     notification = await create_notification(user=teammate)
     await update_row(teammate, branch_ids=[])
 
     await socket.send_message(referral)
-    await publish(build_change(referral))
-    await publish(NotificationsCreated(notification_ids=[notification.id]))
+    await commit_event(build_change(referral))
+    await commit_event(NotificationsCreated(notification_ids=[notification.id]))
 
     assert await collect_frames(teammate_socket, teammate) == []
 
 
 async def test_member_of_another_agency_receives_nothing(
-    socket, connect_socket, create_member, create_agency, referral, publish, collect_frames
+    socket, connect_socket, create_member, create_agency, referral, commit_event, collect_frames
 ):
     outsider = await create_member(agency=await create_agency())
     outsider_socket = await connect_socket(outsider)
 
     await socket.send_message(referral)
-    await publish(build_change(referral))
+    await commit_event(build_change(referral))
 
     assert await collect_frames(outsider_socket, outsider) == []
 
 
 async def test_member_who_gained_the_branch_receives_the_next_event(
-    socket, member, create_branch, create_referral, update_row, publish
+    socket, member, create_branch, create_referral, update_row, commit_event
 ):
     referral = await create_referral(branch=await create_branch())
     await update_row(member, branch_ids=[referral.branch_id])
 
-    await publish(build_change(referral))
+    await commit_event(build_change(referral))
 
     assert await socket.receive() == {"type": "referral.changed", "referralId": str(referral.id)}
 
 
 async def test_change_reaches_the_branch_that_the_referral_left(
-    socket, branch, create_branch, create_referral, publish
+    socket, branch, create_branch, create_referral, commit_event
 ):
     referral = await create_referral(branch=await create_branch())
 
-    await publish(build_change(referral, previous_branch_id=branch.id))
+    await commit_event(build_change(referral, previous_branch_id=branch.id))
 
     assert (await socket.receive())["referralId"] == str(referral.id)
 
@@ -140,11 +140,11 @@ async def test_change_reaches_the_branch_that_the_referral_left(
     ],
 )
 async def test_push_holds_a_generic_title_and_ids(
-    socket, referral, create_notification, publish, kind, title
+    socket, referral, create_notification, commit_event, kind, title
 ):
     notification = await create_notification(kind=kind)
 
-    await publish(NotificationsCreated(notification_ids=[notification.id]))
+    await commit_event(NotificationsCreated(notification_ids=[notification.id]))
 
     push = (await socket.receive())["push"]
     assert push == {"title": title, "referralId": str(referral.id), "messageId": None}
@@ -152,12 +152,12 @@ async def test_push_holds_a_generic_title_and_ids(
 
 @pytest.mark.parametrize("kind", ["new_referral", "reply", "mention", "status"])
 async def test_push_is_null_when_its_kind_is_off(
-    socket, member, create_notification, update_row, publish, kind
+    socket, member, create_notification, update_row, commit_event, kind
 ):
     await update_row(member, **{f"notify_{kind}": False})
     notification = await create_notification(kind=kind)
 
-    await publish(NotificationsCreated(notification_ids=[notification.id]))
+    await commit_event(NotificationsCreated(notification_ids=[notification.id]))
 
     assert (await socket.receive())["push"] is None
 

@@ -15,11 +15,11 @@ from tests.support.sockets import build_send_frame
 def disconnect_database(app, database_url, monkeypatch):
     """Point the application's requests at a database that does not exist."""
 
-    def disconnect():
+    def _disconnect_database():
         engine = create_engine(replace_database_name(database_url, "porchlight_missing"))
         monkeypatch.setattr(app.state, "session_factory", create_session_factory(engine))
 
-    return disconnect
+    return _disconnect_database
 
 
 async def test_cut_listener_sends_resync(socket, cut_listeners):

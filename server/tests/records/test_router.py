@@ -9,7 +9,7 @@ from porchlight.clock import get_current_time
 def create_full_referral(client, put_referral, put_eligibility, advance_status, add_document):
     """Create a referral that has a row in every part of its record, and return its path."""
 
-    async def create():
+    async def _create_full_referral():
         referral = await put_referral(orderingPhysicianNpi="1234567890")
         path = f"/referrals/{referral['id']}"
         await put_eligibility(referral)
@@ -19,7 +19,7 @@ def create_full_referral(client, put_referral, put_eligibility, advance_status, 
         await client.put(f"{path}/checklist/face_to_face", json={"override": "received"})
         return path
 
-    return create
+    return _create_full_referral
 
 
 async def test_record_equals_the_separate_routes(create_full_referral, get_json):

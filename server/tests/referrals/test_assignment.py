@@ -5,11 +5,11 @@ import pytest
 
 @pytest.fixture
 def patch_assignee(client):
-    async def patch(referral, assignee, *, version=1):
+    async def _patch_assignee(referral, assignee, *, version=1):
         body = {"version": version, "assigneeId": assignee and str(assignee.id)}
         return await client.patch(f"/referrals/{referral.id}", json=body)
 
-    return patch
+    return _patch_assignee
 
 
 async def test_assigns_a_teammate(patch_assignee, referral, create_member):

@@ -46,12 +46,12 @@ async def path_values(client, insert_row, branch, member, referral):
 
 
 @pytest.fixture
-def authorize(create_client, sign_in, agency, member):
+def authorize_client(create_client, sign_in, agency, member):
     """Return a client with the kind of credential that `operation` takes."""
 
-    async def create(operation, *, agency=agency, member=member):
+    async def _authorize_client(operation, *, agency=agency, member=member):
         if operation.security_scheme == "apiKey":
             return create_client(agency.api_key)
         return await sign_in(member)
 
-    return create
+    return _authorize_client

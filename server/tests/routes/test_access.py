@@ -42,9 +42,9 @@ def test_only_platform_routes_take_an_api_key():
 
 
 @pytest.mark.parametrize("operation", PROTECTED, ids=str)
-async def test_owner_succeeds(operation, authorize, path_values):
+async def test_owner_succeeds(operation, authorize_client, path_values):
     """Shows that the refusals below are caused by the caller, and not by the request."""
-    response = await operation.send(await authorize(operation), path_values)
+    response = await operation.send(await authorize_client(operation), path_values)
 
     assert response.is_success, response.text
 
@@ -81,11 +81,11 @@ async def test_removed_member_gets_403(client, platform_client, member, path_val
 
 @pytest.mark.parametrize("operation", STAFF, ids=str)
 async def test_other_branch_sees_nothing(
-    operation, authorize, path_values, referral, create_branch, create_member
+    operation, authorize_client, path_values, referral, create_branch, create_member
 ):
     outsider = await create_member(branches=[await create_branch()])
 
-    response = await operation.send(await authorize(operation, member=outsider), path_values)
+    response = await operation.send(await authorize_client(operation, member=outsider), path_values)
 
     assert response.status_code == get_outsider_status(operation)
     assert list_leaks(response, referral) == []
@@ -93,12 +93,12 @@ async def test_other_branch_sees_nothing(
 
 @pytest.mark.parametrize("operation", PROTECTED, ids=str)
 async def test_other_agency_sees_nothing(
-    operation, authorize, path_values, referral, member, create_agency, create_branch, create_member
+    operation, authorize_client, path_values, referral, member, create_agency, create_branch, create_member
 ):
     agency = await create_agency()
     branch = await create_branch(agency=agency, code="north")
     outsider = await create_member(agency=agency, branches=[branch])
-    client = await authorize(operation, agency=agency, member=outsider)
+    client = await authorize_client(operation, agency=agency, member=outsider)
 
     response = await operation.send(client, path_values)
 

@@ -14,7 +14,7 @@ def extend_lists(
 ):
     """Add a record to each list whose own tests do not count its queries."""
 
-    async def extend():
+    async def _extend_lists():
         flag = {"kind": "other", "note": "Unsigned", "created_by": member.id}
         change = {"from_status": "new", "to_status": "in_review", "by_user_id": member.id}
         await insert_row(Flag(referral_id=referral.id, **flag))
@@ -30,14 +30,14 @@ def extend_lists(
         view.raise_for_status()
         email.raise_for_status()
 
-    return extend
+    return _extend_lists
 
 
 @pytest.mark.parametrize("operation", READ_OPERATIONS, ids=str)
 async def test_query_count_does_not_grow_with_the_lists(
-    operation, authorize, path_values, extend_lists, record_queries
+    operation, authorize_client, path_values, extend_lists, record_queries
 ):
-    client = await authorize(operation)
+    client = await authorize_client(operation)
     client.headers["X-Background-Request"] = "true"
 
     await extend_lists()

@@ -8,11 +8,11 @@ HOSPICE_FLAGS = {"serviceLine": "hospice", "hasFlags": True}
 
 @pytest.fixture
 def create_view(client):
-    async def create(name="Mine", **fields):
+    async def _create_view(name="Mine", **fields):
         response = await client.post("/saved-views", json={"name": name, **fields})
         return response.raise_for_status().json()
 
-    return create
+    return _create_view
 
 
 @pytest.fixture

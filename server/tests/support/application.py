@@ -52,7 +52,7 @@ async def create_client(app):
     """Return a client that sends `token`, a session token or an API key, as its bearer token."""
     async with AsyncExitStack() as stack:
 
-        def create(token=None):
+        def _create_client(token=None):
             client = httpx2.AsyncClient(
                 transport=httpx2.ASGITransport(app),
                 base_url="http://127.0.0.1",
@@ -61,17 +61,17 @@ async def create_client(app):
             stack.push_async_callback(client.aclose)
             return client
 
-        yield create
+        yield _create_client
 
 
 @pytest.fixture
 def sign_in(create_client, create_token):
     """Return a client with a new session of `user`."""
 
-    async def create(user):
+    async def _sign_in(user):
         return create_client(await create_token(user))
 
-    return create
+    return _sign_in
 
 
 @pytest.fixture

@@ -76,20 +76,20 @@ async def db(session_factory):
 def fetch_all(session_factory):
     """Run a select in a new session, so that it returns what is committed now."""
 
-    async def fetch(statement):
+    async def _fetch_all(statement):
         async with session_factory() as db:
             return (await db.scalars(statement)).all()
 
-    return fetch
+    return _fetch_all
 
 
 @pytest.fixture
 def fetch_audit_events(fetch_all, agency):
-    async def fetch(action=None):
+    async def _fetch_audit_events(action=None):
         statement = select(AuditEvent).filter_by(agency_id=agency.id).order_by(AuditEvent.at)
         return await fetch_all(statement.filter_by(action=action) if action else statement)
 
-    return fetch
+    return _fetch_audit_events
 
 
 @pytest.fixture
@@ -97,7 +97,7 @@ def record_queries(app):
     """`with record_queries() as statements:` collects the SQL that the application runs."""
 
     @contextmanager
-    def record():
+    def _record_queries():
         statements = []
 
         def append_statement(connection, cursor, statement, *arguments):
@@ -109,7 +109,7 @@ def record_queries(app):
         finally:
             event.remove(app.state.engine.sync_engine, "before_cursor_execute", append_statement)
 
-    return record
+    return _record_queries
 
 
 @pytest.fixture
@@ -122,7 +122,7 @@ async def fetch_events(database_url):
             channel, lambda *arguments: payloads.put_nowait(arguments[-1])
         )
 
-    async def fetch():
+    async def _fetch_events():
         # Notifications arrive in commit order, so this empty one follows every earlier event.
         await connection.execute("NOTIFY end_of_events")
         events = []
@@ -130,7 +130,7 @@ async def fetch_events(database_url):
             events.append(parse_event(payload))
         return events
 
-    yield fetch
+    yield _fetch_events
     await connection.close()
 
 
@@ -141,9 +141,9 @@ def wait_until_blocking(db):
         "SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
     )
 
-    async def wait():
+    async def _wait_until_blocking():
         async with asyncio.timeout(LOCK_WAIT_TIMEOUT_SECONDS):
             while not await db.scalar(is_blocking):
                 pass
 
-    return wait
+    return _wait_until_blocking

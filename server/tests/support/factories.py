@@ -18,19 +18,19 @@ serial_numbers = count(1)
 
 @pytest.fixture
 def insert_row(session_factory):
-    async def insert(row):
+    async def _insert_row(row):
         async with session_factory.begin() as db:
             db.add(row)
         return row
 
-    return insert
+    return _insert_row
 
 
 @pytest.fixture
 def create_agency(insert_row):
     """The returned agency also has `api_key` and `domain` attributes."""
 
-    async def create(*, domain=None, name="Harbor Home Care"):
+    async def _create_agency(*, domain=None, name="Harbor Home Care"):
         api_key = generate_api_key()
         agency = await insert_row(Agency(name=name, api_key_hash=hash_api_key(api_key)))
         agency.api_key = api_key
@@ -38,7 +38,7 @@ def create_agency(insert_row):
         await insert_row(AgencyDomain(domain=agency.domain, agency_id=agency.id))
         return agency
 
-    return create
+    return _create_agency
 
 
 @pytest.fixture
@@ -48,12 +48,12 @@ async def agency(create_agency):
 
 @pytest.fixture
 def create_branch(insert_row, agency):
-    async def create(*, agency=agency, **columns):
+    async def _create_branch(*, agency=agency, **columns):
         code = f"branch-{next(serial_numbers)}"
         defaults = {"code": code, "name": code.title(), "time_zone": "America/Chicago"}
         return await insert_row(Branch(agency_id=agency.id, **defaults | columns))
 
-    return create
+    return _create_branch
 
 
 @pytest.fixture
@@ -63,7 +63,7 @@ async def branch(create_branch):
 
 @pytest.fixture
 def create_member(insert_row, agency, branch):
-    async def create(*, agency=agency, branches=(branch,), **columns):
+    async def _create_member(*, agency=agency, branches=(branch,), **columns):
         number = next(serial_numbers)
         defaults = {
             "email": f"member{number}@{agency.domain}",
@@ -73,7 +73,7 @@ def create_member(insert_row, agency, branch):
         }
         return await insert_row(User(agency_id=agency.id, **defaults | columns))
 
-    return create
+    return _create_member
 
 
 @pytest.fixture
@@ -85,18 +85,18 @@ async def member(create_member):
 def create_token(session_factory, settings):
     """Start a session of `user` and return its token."""
 
-    async def create(user):
+    async def _create_token(user):
         async with session_factory.begin() as db:
             return encode_token(settings, start_session(db, user=user))
 
-    return create
+    return _create_token
 
 
 @pytest.fixture
 def create_referral(insert_row, branch):
     """Derived columns get fixed values. Use the platform API to test how they are computed."""
 
-    async def create(*, branch=branch, **columns):
+    async def _create_referral(*, branch=branch, **columns):
         received_at = columns.get("received_at", get_current_time())
         number = next(serial_numbers)
         defaults = {
@@ -116,7 +116,7 @@ def create_referral(insert_row, branch):
             Referral(agency_id=branch.agency_id, branch_id=branch.id, **defaults | columns)
         )
 
-    return create
+    return _create_referral
 
 
 @pytest.fixture

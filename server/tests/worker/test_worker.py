@@ -19,7 +19,7 @@ from tests.support.servers import SERVER_DIRECTORY, START_TIMEOUT_SECONDS
 async def start_worker_process(environment, smtp_sink):
     processes = []
 
-    async def start():
+    async def _start_worker_process():
         process = await asyncio.create_subprocess_exec(
             *(sys.executable, "-m", "porchlight", "run-worker"),
             cwd=SERVER_DIRECTORY,
@@ -30,7 +30,7 @@ async def start_worker_process(environment, smtp_sink):
         await asyncio.wait_for(process.stderr.readuntil(b"worker_started"), START_TIMEOUT_SECONDS)
         return process
 
-    yield start
+    yield _start_worker_process
     for process in processes:
         if process.returncode is None:
             process.kill()
