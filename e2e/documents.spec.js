@@ -1,7 +1,7 @@
+import { listPhoneFiles } from './support/device.mjs';
 import {
   attachFile,
   getDocumentCard,
-  listPhoneFiles,
   openDocument,
   pickFiles,
 } from './support/documents.mjs';
@@ -133,11 +133,7 @@ test.describe('queue', () => {
     await network.goOffline();
     await attachFile(page, 'Signed orders.pdf');
     await clickButton(page, 'Back');
-    await agency.createBranch({ code: 'south', name: 'South' });
-    await agency.createReferral({
-      externalId: referral.externalId,
-      branchCode: 'south',
-    });
+    await agency.moveToAnotherBranch(referral);
     await network.goOnline();
 
     await clickButton(page, 'View files');

@@ -86,12 +86,8 @@ test('a referral that moves to another branch disappears', async ({
   agency,
 }) => {
   await expect(getReferralRow(page, 'Okafor')).toBeVisible();
-  await agency.createBranch({ code: 'south', name: 'South' });
 
-  await agency.createReferral({
-    externalId: referral.externalId,
-    branchCode: 'south',
-  });
+  await agency.moveToAnotherBranch(referral);
 
   await expect(page.getByText('No referrals in this view.')).toBeVisible();
 });

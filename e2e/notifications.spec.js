@@ -1,11 +1,9 @@
+import { configureDevice } from './support/device.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { clickButton, getReferralRow } from './support/inboxActions.mjs';
 import { expectStatus, selectTab } from './support/referralDetail.mjs';
 
 const getBanner = page => page.getByTestId('notification-banner');
-
-const configureDevice = (page, settings) =>
-  page.evaluate(value => window.porchlightDevice.configure(value), settings);
 
 const listShownNotifications = page =>
   page.evaluate(() => window.porchlightDevice.listNotifications());

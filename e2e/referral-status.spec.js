@@ -94,9 +94,7 @@ test('says when the referral moves out of the user’s branches', async ({
   page,
   agency,
 }) => {
-  await agency.createBranch({ code: 'south', name: 'South' });
-
-  await agency.createReferral({ externalId: 'R-1001', branchCode: 'south' });
+  await agency.moveToAnotherBranch(referral);
 
   await expect(
     page.getByText('This referral is no longer available'),

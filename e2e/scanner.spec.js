@@ -1,3 +1,4 @@
+import { configureDevice, listPhoneFiles } from './support/device.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { clickButton } from './support/inboxActions.mjs';
 import { waitForStoredRow } from './support/phoneStorage.mjs';
@@ -23,14 +24,6 @@ test.beforeEach(async ({ page, agency, member, signIn }) => {
 });
 
 const getCard = (page, name) => page.getByRole('group', { name });
-
-const listFileNames = page =>
-  page.evaluate(() => window.porchlightDevice.listFileNames());
-
-const setCameraPermission = (page, cameraPermission) =>
-  page.evaluate(settings => window.porchlightDevice.configure(settings), {
-    cameraPermission,
-  });
 
 const listDocuments = async teammate =>
   (await teammate.http.get(`/referrals/${referral.id}/documents`)).items;
@@ -64,7 +57,7 @@ test('Acceptance check 5: a 3-page scan saved in airplane mode is queued, then u
   expect(await listDocuments(teammate)).toMatchObject([
     { type: 'face_sheet', mime: 'application/pdf', pages: 3 },
   ]);
-  await expect.poll(() => listFileNames(page)).toEqual([]);
+  await expect.poll(() => listPhoneFiles(page)).toEqual([]);
 });
 
 test('a rotation, a crop and a new order reach the PDF', async ({
@@ -108,13 +101,13 @@ test('discarding a scan deletes its files', async ({ page }) => {
   await clickButton(page, 'Discard scan');
 
   await expect(getHeading(page, 'No documents yet')).toBeVisible();
-  await expect.poll(() => listFileNames(page)).toEqual([]);
+  await expect.poll(() => listPhoneFiles(page)).toEqual([]);
 });
 
 test('denied camera access explains itself and opens Settings', async ({
   page,
 }) => {
-  await setCameraPermission(page, 'denied');
+  await configureDevice(page, { cameraPermission: 'denied' });
   await clickButton(page, 'Scan');
   await expect(getHeading(page, 'Camera access is off')).toBeVisible();
 
@@ -130,15 +123,11 @@ test('says that an unsaved scan was deleted when its referral moves away', async
   agency,
 }) => {
   await scanPages(page, 2);
-  await agency.createBranch({ code: 'south', name: 'South' });
 
-  await agency.createReferral({
-    externalId: referral.externalId,
-    branchCode: 'south',
-  });
+  await agency.moveToAnotherBranch(referral);
 
   await expect(page.getByRole('dialog')).toContainText(
     'deleted 2 unsaved scan pages',
   );
-  await expect.poll(() => listFileNames(page)).toEqual([]);
+  await expect.poll(() => listPhoneFiles(page)).toEqual([]);
 });

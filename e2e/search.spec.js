@@ -163,8 +163,7 @@ test.describe('after a cold start in airplane mode', () => {
     agency,
     network,
   }) => {
-    await agency.createBranch({ code: 'south', name: 'South' });
-    await agency.createReferral({ externalId: 'R-1001', branchCode: 'south' });
+    await agency.moveToAnotherBranch({ externalId: 'R-1001' });
 
     await network.goOnline();
 

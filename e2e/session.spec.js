@@ -1,3 +1,4 @@
+import { configureDevice } from './support/device.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import {
   clickButton,
@@ -107,9 +108,7 @@ test('the idle warning can keep the session', async ({ page }) => {
 });
 
 test('5 minutes in the background lock the app', async ({ page }) => {
-  await page.evaluate(() =>
-    window.porchlightDevice.configure({ biometricResult: false }),
-  );
+  await configureDevice(page, { biometricResult: false });
 
   await setVisibility(page, 'hidden');
   await page.clock.fastForward('05:00');

@@ -27,5 +27,5 @@ export function createMailboxClient(mailboxUrl) {
     );
   }
 
-  return { listMessages, receiveCode };
+  return { receiveCode };
 }

@@ -8,8 +8,8 @@ import { createRandom } from './random.mjs';
 const STEP_DURATION_MINUTES = 0.25;
 
 /**
- * Sends a referral with its face sheet and eligibility, and returns the actions that tell its
- * story. The server stamps each action with the current time, so each is recorded in `steps`
+ * Sends a referral with its face sheet and eligibility, and returns the actions that build its
+ * history. The server stamps each action with the current time, so each is recorded in `steps`
  * with the past time that it stands for.
  */
 export async function createScenario(

@@ -12,6 +12,7 @@ const DEFAULT_BRANCH = {
   name: 'North',
   timeZone: 'America/Chicago',
 };
+const OTHER_BRANCH = { ...DEFAULT_BRANCH, code: 'south', name: 'South' };
 
 const DEFAULT_REFERRAL = {
   branchCode: DEFAULT_BRANCH.code,
@@ -47,17 +48,12 @@ export async function createTestAgency(backend) {
     emailDomain,
   });
   const platform = createPlatformClient({ apiUrl: backend.apiUrl, apiKey });
-  const branch = await platform.putBranch(DEFAULT_BRANCH);
+  await platform.putBranch(DEFAULT_BRANCH);
   let nextReferralNumber = 1001;
 
   return {
-    name: AGENCY_NAME,
-    emailDomain,
-    branch,
     platform,
     removeMember: platform.removeMember,
-    createBranch: fields =>
-      platform.putBranch({ ...DEFAULT_BRANCH, ...fields }),
     createMember: ({ displayName = 'Sam Rivera', ...fields } = {}) =>
       platform.putMember({
         email: `${displayName.toLowerCase().replace(/\W+/g, '.')}@${emailDomain}`,
@@ -72,6 +68,15 @@ export async function createTestAgency(backend) {
         externalId: `R-${nextReferralNumber++}`,
         ...fields,
       }),
+    /** Moves the referral to a branch that no member has. */
+    async moveToAnotherBranch({ externalId }) {
+      await platform.putBranch(OTHER_BRANCH);
+      await platform.putReferral({
+        ...DEFAULT_REFERRAL,
+        externalId,
+        branchCode: OTHER_BRANCH.code,
+      });
+    },
     setEligibility: (referral, fields) =>
       platform.putEligibility(referral, {
         ...DEFAULT_ELIGIBILITY,

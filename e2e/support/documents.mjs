@@ -8,9 +8,6 @@ export const getDocumentCard = (page, name) =>
 export const openDocument = (page, name) =>
   getDocumentCard(page, name).getByRole('button').first().click();
 
-export const listPhoneFiles = page =>
-  page.evaluate(() => window.porchlightDevice.listFileNames());
-
 /** Presses Photo or File on the Documents tab and picks `files`, as Playwright's `setFiles` takes them. */
 export async function pickFiles(page, buttonName, files) {
   const fileChooser = page.waitForEvent('filechooser');
