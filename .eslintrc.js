@@ -12,6 +12,7 @@ const NATIVE_LIBRARY_IMPORTS = {
   group: [
     '@dr.pogodin/react-native-fs',
     '@notifee/react-native',
+    '@react-native-clipboard/clipboard',
     '@react-native-community/blur',
     '@react-native-community/datetimepicker',
     '@react-native-documents/picker',
