@@ -21,4 +21,3 @@ export async function createScanRuntime({ pageCount = 0, ...options } = {}) {
   }
   return { runtime, referralId, pages: getPages(runtime, referralId) };
 }
-

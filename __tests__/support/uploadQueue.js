@@ -14,7 +14,8 @@ import {
 /** Long enough for persistence, which yields to the event loop between rows. */
 const FLUSH_DURATION_MS = 200;
 
-export const flushWrites = () => jest.advanceTimersByTimeAsync(FLUSH_DURATION_MS);
+export const flushWrites = () =>
+  jest.advanceTimersByTimeAsync(FLUSH_DURATION_MS);
 
 /** Runs the upload queue on fake timers. Each upload stays in `requests` until the test answers it. */
 export function startTestQueue(runtime, referralId) {

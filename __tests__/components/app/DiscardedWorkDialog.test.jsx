@@ -37,7 +37,10 @@ test('shows nothing when the referral had no unsent work', async () => {
 });
 
 test('counts the unsent messages and the draft', async () => {
-  await dispatchAction(runtime, draftChanged({ referralId, text: 'Orders are signed' }));
+  await dispatchAction(
+    runtime,
+    draftChanged({ referralId, text: 'Orders are signed' }),
+  );
   await dispatchAction(runtime, sendDraft(referralId));
   await dispatchAction(runtime, draftChanged({ referralId, text: 'Also' }));
   await renderDialog();

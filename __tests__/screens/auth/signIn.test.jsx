@@ -96,6 +96,8 @@ describe('the resend timer', () => {
 
     await act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 
-    expect(screen.queryAllByRole('button', { name: 'Resend code' })).toHaveLength(buttonCount);
+    expect(
+      screen.queryAllByRole('button', { name: 'Resend code' }),
+    ).toHaveLength(buttonCount);
   });
 });

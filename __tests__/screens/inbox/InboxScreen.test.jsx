@@ -150,9 +150,9 @@ test('Flag in the left-swipe menu adds a flag', async () => {
   await pressRadio('Clinical');
   await pressButton('Save');
 
-  expect(server.getRequests(`POST /referrals/${referral.id}/flags`)).toMatchObject([
-    { body: { kind: 'clinical' } },
-  ]);
+  expect(
+    server.getRequests(`POST /referrals/${referral.id}/flags`),
+  ).toMatchObject([{ body: { kind: 'clinical' } }]);
 });
 
 test('a slow status change shows a spinner', async () => {

@@ -1,4 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 
 import { SearchScreen } from '../../../src/screens/search/SearchScreen';
 import { createTestRuntime } from '../../support/createTestRuntime';

@@ -125,7 +125,9 @@ test.each([
   ['a sign-out', () => signOut()],
   ['a discard', () => discardScan(referralId)],
 ])('a photo that finishes after %s is deleted', async (_name, createAction) => {
-  await dispatchThunk(addPage(referralId, createInterruptedCapture(createAction())));
+  await dispatchThunk(
+    addPage(referralId, createInterruptedCapture(createAction())),
+  );
 
   expect(await listFileNames()).toEqual([]);
 });
@@ -140,7 +142,9 @@ test('a crop can be undone, because it keeps the photo', async () => {
 test('a retake keeps the position of the page', async () => {
   const fileName = runtime.device.controls.addFile();
 
-  await dispatchThunk(retakePage(referralId, pages[0].id, async () => fileName));
+  await dispatchThunk(
+    retakePage(referralId, pages[0].id, async () => fileName),
+  );
 
   expect(getPages(runtime, referralId)).toMatchObject([
     { source: { fileName } },

@@ -93,7 +93,14 @@ async def test_other_branch_sees_nothing(
 
 @pytest.mark.parametrize("operation", PROTECTED, ids=str)
 async def test_other_agency_sees_nothing(
-    operation, authorize_client, path_values, referral, member, create_agency, create_branch, create_member
+    operation,
+    authorize_client,
+    path_values,
+    referral,
+    member,
+    create_agency,
+    create_branch,
+    create_member,
 ):
     agency = await create_agency()
     branch = await create_branch(agency=agency, code="north")
