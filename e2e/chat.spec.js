@@ -220,3 +220,17 @@ test('a quote jumps to its original across a virtualized thread of 5,000', async
   await clickButton(page, 'Go to the latest message');
   await expect(getMessage(page, 'See above')).toBeInViewport();
 });
+
+test('the latest message stays in view above a reply preview', async ({
+  page,
+  member,
+  addHistory,
+  openChat,
+}) => {
+  await addHistory(30);
+  await openChat(page, member);
+
+  await chooseMessageAction(page, 'Update 30', 'Reply');
+
+  await expect(getMessage(page, 'Update 30')).toBeInViewport({ ratio: 1 });
+});

@@ -54,6 +54,12 @@ const pressButton = name =>
   userEvent.press(screen.getByRole('button', { name }));
 const listFileNames = () => runtime.device.files.listFileNames();
 
+test('names the patient in the header', async () => {
+  await openDocument({ type: 'orders' });
+
+  expect(screen.getByText('Eleanor Vasquez · Orders')).toBeOnTheScreen();
+});
+
 describe('download', () => {
   test('shows its progress', async () => {
     await openDocument();

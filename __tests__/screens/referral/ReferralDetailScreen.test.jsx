@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { selectRecentReferralIds } from '../../../src/store/referrals/recentReferralsSlice';
 import {
@@ -131,4 +132,27 @@ test('collapses the summary on the Chat tab', async () => {
 
   expect(screen.getByText('R-10482 · New')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Status: New')).toBeNull();
+});
+
+describe('on a short window', () => {
+  const initialWindow = Dimensions.get('window');
+
+  beforeEach(() =>
+    Dimensions.set({
+      window: { width: 320, height: 568, scale: 2, fontScale: 1 },
+    }),
+  );
+  afterAll(() => Dimensions.set({ window: initialWindow }));
+
+  test('shows the summary on the Details tab', async () => {
+    await openRecord(buildRecord(), { tab: 'details' });
+
+    expect(screen.getByLabelText('Status: New')).toBeOnTheScreen();
+  });
+
+  test('collapses the summary on the Flags tab', async () => {
+    await openRecord(buildRecord(), { tab: 'flags' });
+
+    expect(screen.queryByLabelText('Status: New')).toBeNull();
+  });
 });

@@ -28,6 +28,14 @@ const scanTwoPages = defineScene(
 const reviewScan = defineScene(scanTwoPages, 'Review');
 const attachOrders = ({ page }) => attachFile(page, 'Wound care orders.pdf');
 const queueOrders = defineScene(openDocuments, goOffline, attachOrders);
+const waitForToastToClose = ({ page }) =>
+  page.getByRole('alert').waitFor({ state: 'hidden' });
+const returnToInbox = defineScene(
+  queueOrders,
+  waitForToastToClose,
+  'Back',
+  'Back',
+);
 
 const pickFile =
   (name, createContent) =>
@@ -96,12 +104,10 @@ export const DOCUMENT_SCENES = {
     'Finish later',
   ),
 
-  'uploads-banner': defineScene(queueOrders, 'Back', 'Back'),
-  uploads: defineScene(queueOrders, 'Back', 'Back', 'View files'),
+  'uploads-banner': returnToInbox,
+  uploads: defineScene(returnToInbox, 'View files'),
   'uploads-empty': defineScene(
-    queueOrders,
-    'Back',
-    'Back',
+    returnToInbox,
     'View files',
     'Remove Wound',
     /^Remove$/,
