@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { addMinutes } from 'date-fns';
 import { controlNetwork } from '../../e2e/support/controlNetwork.mjs';
+import { configureDevice } from '../../e2e/support/device.mjs';
 import { getPhonePath, getSceneTime } from './sceneData.mjs';
 
 const IDLE_MS = 300;
@@ -90,11 +91,7 @@ export async function createPhone(page) {
     },
 
     /** Takes the settings of dev/device/shared/fakeSystem.js. */
-    configureDevice: settings =>
-      page.evaluate(
-        changes => window.porchlightDevice.configure(changes),
-        settings,
-      ),
+    configureDevice: settings => configureDevice(page, settings),
 
     /** Presses each button, tab or option in turn. A string matches the start of a name, and the last match is the topmost. */
     async press(...names) {

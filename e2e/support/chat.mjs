@@ -16,8 +16,11 @@ export async function sendMessage(page, text) {
   await clickButton(page, 'Send');
 }
 
+export const openMessageMenu = (page, text) =>
+  getMessage(page, text).click({ delay: LONG_PRESS_MS });
+
 export async function chooseMessageAction(page, text, actionLabel) {
-  await getMessage(page, text).click({ delay: LONG_PRESS_MS });
+  await openMessageMenu(page, text);
   await clickButton(page, actionLabel);
 }
 

@@ -19,6 +19,7 @@ import {
   queueDocument,
 } from '../../support/documents';
 import { buildId, buildRecord } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/renderWithProviders';
 
 const referralId = buildId();
@@ -50,8 +51,6 @@ async function openDownloadedPdf() {
 }
 
 const getPdfView = () => screen.getByTestId('pdf-view');
-const pressButton = name =>
-  userEvent.press(screen.getByRole('button', { name }));
 const listFileNames = () => runtime.device.files.listFileNames();
 
 test('names the patient in the header', async () => {

@@ -4,9 +4,9 @@ import {
   defineScene,
   goOffline,
   holdRequests,
-  launch,
+  launchPhone,
   launchSignedOut,
-  reload,
+  reloadApp,
   typeText,
   waitForText,
 } from './steps.mjs';
@@ -36,7 +36,7 @@ export const ACCOUNT_SCENES = {
     goOffline,
     waitForText("You're offline"),
   ),
-  'sign-in-expired': launch('coordinator', 45),
+  'sign-in-expired': launchPhone('coordinator', 45),
   'code-entry': openCodeEntry('robin@lakeshore.example'),
   'code-entry-long-names': openCodeEntry(
     'maximiliana.featherstonehaugh@visitingnurseandhospiceassociation.example',
@@ -46,18 +46,18 @@ export const ACCOUNT_SCENES = {
     typeText('Verification code', '000000'),
     waitForText('attempts left'),
   ),
-  'biometric-setup': launch('firstSignIn'),
+  'biometric-setup': launchPhone('firstSignIn'),
   'biometric-setup-no-passcode': defineScene(
-    launch('firstSignIn'),
+    launchPhone('firstSignIn'),
     configureDevice({ biometricMethod: 'none' }),
-    reload,
+    reloadApp,
     waitForText('Set a passcode first'),
   ),
   lock: defineScene(asCoordinator, 'Settings', 'Lock now'),
   'lock-error': defineScene(
     asCoordinator,
     configureDevice({ biometricResult: false }),
-    reload,
+    reloadApp,
     waitForText("We couldn't confirm"),
   ),
   'idle-warning': defineScene(
@@ -67,7 +67,7 @@ export const ACCOUNT_SCENES = {
     waitForText('Still there?'),
   ),
   'access-ended': defineScene(
-    launch('removed'),
+    launchPhone('removed'),
     waitForText('Your agency access has ended.'),
   ),
   crash: defineScene(

@@ -1,7 +1,7 @@
 import {
   chooseMessageAction,
   getComposer,
-  getMessage,
+  openMessageMenu,
 } from '../../../e2e/support/chat.mjs';
 import {
   defineScene,
@@ -16,7 +16,6 @@ import {
 const MESSAGES_URL = /\/messages(\?|$)/;
 const MESSAGE_TEXT =
   'Please ask the daughter to have the medication bottles out.';
-const LONG_PRESS_MS = 700;
 
 const openChat = defineScene(openFullReferral, 'Chat');
 const openLongChat = defineScene(openLongReferral, 'Chat');
@@ -34,7 +33,7 @@ export const CHAT_SCENES = {
   'chat-long-names': defineScene(openLongChat, typeMessage('@')),
   'chat-mention': defineScene(openChat, typeMessage('Will do. @')),
   'chat-menu': defineScene(openChat, ({ page }) =>
-    getMessage(page, MESSAGE_TEXT).click({ delay: LONG_PRESS_MS }),
+    openMessageMenu(page, MESSAGE_TEXT),
   ),
   'chat-reply': defineScene(
     openChat,

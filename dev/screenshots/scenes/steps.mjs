@@ -7,11 +7,11 @@ export const defineScene =
     }
   };
 
-export const launch = (phoneName, elapsedMinutes) => phone =>
+export const launchPhone = (phoneName, elapsedMinutes) => phone =>
   phone.launch(phoneName, elapsedMinutes);
 export const launchSignedOut = phone => phone.launchSignedOut();
 export const goOffline = phone => phone.goOffline();
-export const reload = phone => phone.page.reload();
+export const reloadApp = phone => phone.page.reload();
 export const holdRequests = urlPattern => phone =>
   phone.holdRequests(urlPattern);
 export const failRequests = (urlPattern, status, code) => phone =>
@@ -23,10 +23,10 @@ export const typeText = (label, text) => phone =>
 export const waitForText = text => phone =>
   phone.page.getByText(text).first().waitFor();
 
-export const asCoordinator = launch('coordinator');
-export const asEmptyAgency = launch('emptyAgency');
-export const withLongNames = launch('longNames');
-export const withNothingCached = launch('nothingCached');
+export const asCoordinator = launchPhone('coordinator');
+export const asEmptyAgency = launchPhone('emptyAgency');
+export const withLongNames = launchPhone('longNames');
+export const withNothingCached = launchPhone('nothingCached');
 
 /** Opens the seeded referral `externalId` as the coordinator. */
 export const openReferral = externalId =>

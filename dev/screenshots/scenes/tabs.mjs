@@ -6,7 +6,7 @@ import {
   failRequests,
   goOffline,
   holdRequests,
-  launch,
+  launchPhone,
   withLongNames,
   withNothingCached,
 } from './steps.mjs';
@@ -16,7 +16,10 @@ const INSIGHTS_URL = /\/insights/;
 
 export const TAB_SCENES = {
   notifications: defineScene(asCoordinator, 'Notifications'),
-  'notifications-marketer': defineScene(launch('marketer'), 'Notifications'),
+  'notifications-marketer': defineScene(
+    launchPhone('marketer'),
+    'Notifications',
+  ),
   'notifications-loading': defineScene(
     holdRequests(NOTIFICATIONS_URL),
     withNothingCached,
