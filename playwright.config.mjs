@@ -1,4 +1,6 @@
 import { defineConfig } from '@playwright/test';
+// Loaded here as an ES module. Through a .js spec it would load as CommonJS, which has no import.meta.
+import './dev/stack/paths.mjs';
 import { findChromium } from './e2e/support/findChromium.mjs';
 
 const ACCESSIBILITY_SPEC = 'accessibility.spec.js';
