@@ -20,6 +20,16 @@ const openCodeEntry = email => defineScene(launchSignedOut, submitEmail(email));
 const sendMalformedInsights = ({ page }) =>
   page.route(/\/insights/, route => route.fulfill({ json: { days: 30 } }));
 
+/** Touches the screen every 25 minutes, and stops 90 seconds before the 12-hour limit. */
+async function workUntilSessionEnds({ page }) {
+  for (let touchCount = 0; touchCount < 28; touchCount += 1) {
+    await page.getByRole('tab', { name: 'Inbox' }).click();
+    await page.clock.fastForward('25:00');
+  }
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await page.clock.fastForward('16:30');
+}
+
 export const ACCOUNT_SCENES = {
   'sign-in': launchSignedOut,
   'sign-in-loading': defineScene(
@@ -65,6 +75,12 @@ export const ACCOUNT_SCENES = {
     phone => phone.waitUntilIdle(),
     ({ page }) => page.clock.fastForward('28:30'),
     waitForText('Still there?'),
+  ),
+  'session-ending': defineScene(
+    asCoordinator,
+    phone => phone.waitUntilIdle(),
+    workUntilSessionEnds,
+    waitForText('Your session is ending'),
   ),
   'access-ended': defineScene(
     launchPhone('removed'),

@@ -24,6 +24,21 @@ const typeMessage =
   ({ page }) =>
     getComposer(page).pressSequentially(text);
 
+const refuseMessages = ({ page }) =>
+  page.routeWebSocket(/\/ws$/, socket => {
+    const server = socket.connectToServer();
+    socket.onMessage(text => {
+      const { type, clientId } = JSON.parse(text);
+      if (type === 'message.send') {
+        socket.send(
+          JSON.stringify({ type: 'error', code: 'rate_limited', clientId }),
+        );
+      } else {
+        server.send(text);
+      }
+    });
+  });
+
 export const CHAT_SCENES = {
   chat: openChat,
   'chat-loading': defineScene(holdRequests(MESSAGES_URL), openChat),
@@ -39,6 +54,12 @@ export const CHAT_SCENES = {
     openChat,
     ({ page }) => chooseMessageAction(page, MESSAGE_TEXT, 'Reply'),
     typeMessage('I’ll call her now.'),
+  ),
+  'chat-failed-message': defineScene(
+    refuseMessages,
+    openChat,
+    typeMessage('Will do.'),
+    'Send',
   ),
   'chat-draft-discarded': defineScene(
     openChat,

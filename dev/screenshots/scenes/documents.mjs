@@ -1,5 +1,9 @@
 import { PDFDocument, PDFHexString } from 'pdf-lib';
-import { attachFile, pickFiles } from '../../../e2e/support/documents.mjs';
+import {
+  attachFile,
+  openDocument,
+  pickFiles,
+} from '../../../e2e/support/documents.mjs';
 import { createNumberedPdf } from '../../fixtures/createPdf.mjs';
 import {
   configureDevice,
@@ -114,6 +118,13 @@ export const DOCUMENT_SCENES = {
   ),
 
   viewer: defineScene(openPacket, waitForText('1 of 40')),
+  'viewer-photo': defineScene(
+    openDocuments,
+    goOffline,
+    async ({ page }) => attachFile(page, 'Card.png', await page.screenshot()),
+    waitForToastToClose,
+    ({ page }) => openDocument(page, /^Card/),
+  ),
   'viewer-go-to-page': defineScene(openPacket, 'Page 1 of'),
   'viewer-loading': defineScene(holdRequests(FILE_URL), openPacket),
   'viewer-error': defineScene(failRequests(FILE_URL), openPacket),

@@ -73,6 +73,7 @@ export const INBOX_SCENES = {
   'search-branch': defineScene(openSearch, 'Branch'),
   'search-assignee': defineScene(openSearch, 'Assignee'),
   'search-received': defineScene(openSearch, 'Received', 'Last 7 days'),
+  'search-date-picker': defineScene(openSearch, 'Received', 'From'),
   'search-sort': defineScene(openSearch, 'Sort'),
   'search-save-view': defineScene(openSearch, 'Has flags', 'Save view'),
 
