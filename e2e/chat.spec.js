@@ -234,3 +234,26 @@ test('the latest message stays in view above a reply preview', async ({
 
   await expect(getMessage(page, 'Update 30')).toBeInViewport({ ratio: 1 });
 });
+
+for (const laterMessageCount of [10, 30, 120]) {
+  test(`a mention with ${laterMessageCount} later messages opens in view`, async ({
+    page,
+    member,
+    teammate,
+    referral,
+    addHistory,
+    signIn,
+  }) => {
+    await teammate.sendMessage(referral, 'Please call', { mentions: [member] });
+    await addHistory(laterMessageCount);
+    await signIn(page, member);
+    await page.getByRole('tab', { name: /^Notifications/ }).click();
+
+    await page.getByRole('button', { name: /Please call/ }).click();
+
+    // The list must still show the message once the highlight has faded.
+    await page.getByTestId('highlighted-message').waitFor();
+    await page.getByTestId('highlighted-message').waitFor({ state: 'hidden' });
+    await expect(getMessage(page, 'Please call')).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -39,6 +39,8 @@ export function ChatTab({ referralId, targetMessage }) {
       )}
       {hasMessages ? (
         <MessageList
+          // A list that just mounted is still scrolling to its end, so a link mounts one at its message.
+          key={jump.linkedMessageId}
           listRef={listRef}
           referralId={referralId}
           thread={thread}

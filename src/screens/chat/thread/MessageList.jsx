@@ -51,6 +51,9 @@ export function MessageList({ listRef, referralId, thread, outbox, jump }) {
   const actions = useMessageActions();
   const olderLoad = useOlderMessages(referralId, thread);
   const { highlight, jumpToMessage } = jump;
+  const initialScrollIndex = highlight
+    ? messages.findIndex(({ id }) => id === highlight.id)
+    : undefined;
   useMarkRead(referralId, thread.syncedSequence, isAtEnd);
 
   useEffect(() => {
@@ -95,6 +98,7 @@ export function MessageList({ listRef, referralId, thread, outbox, jump }) {
         data={messages}
         renderItem={renderMessage}
         keyExtractor={getMessageKey}
+        initialScrollIndex={initialScrollIndex}
         maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
         renderScrollComponent={ChatScrollView}
         ListHeaderComponent={<ThreadHeader olderLoad={olderLoad} />}

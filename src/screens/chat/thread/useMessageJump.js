@@ -9,13 +9,14 @@ const HIGHLIGHT_DURATION_MS = 3_000;
 
 /**
  * `jumpToMessage(id)` fetches as many pages as it takes, then sets `highlight` to `{id}` for a few
- * seconds. The jump to `targetId` waits until the user can see it.
+ * seconds. The jump to `targetId` waits until the user can see it, and then sets `linkedMessageId`.
  */
 export function useMessageJump(referralId, targetId) {
   const { runAction, isPending } = useAction();
   const { showToast } = useToast();
   const isOnScreen = useIsOnScreen();
   const [highlight, setHighlight] = useState(null);
+  const [linkedMessageId, setLinkedMessageId] = useState(null);
   const controllerRef = useRef(null);
   const reachedTargetIdRef = useRef(undefined);
 
@@ -29,6 +30,9 @@ export function useMessageJump(referralId, targetId) {
       );
       if (isFound) {
         setHighlight({ id });
+        if (id === reachedTargetIdRef.current) {
+          setLinkedMessageId(id);
+        }
       } else if (!error) {
         showToast({ message: "That message isn't in this chat." });
       }
@@ -55,5 +59,5 @@ export function useMessageJump(referralId, targetId) {
     return () => clearTimeout(timerId);
   }, [highlight]);
 
-  return { highlight, isPending, jumpToMessage };
+  return { highlight, linkedMessageId, isPending, jumpToMessage };
 }
